@@ -71,7 +71,9 @@ export const TRANSPORT_WORDS = defineWords('transport', [
   {
     id: 'peak_tram',
     chinese: '山頂纜車',
-    jyutping: 'saan1 deng2 laam6 ce1',
+    jyutping: 'saan1 ding2 laam6 ce1',
+    spoken: '山頂纜車',
+    spokenJyutping: 'saan1 deng2 laam6 ce1',
     measureWord: '架',
     english: 'Peak Tram',
     ipa: 'piːk træm',
