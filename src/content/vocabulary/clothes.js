@@ -144,8 +144,8 @@ export const CLOTHES_WORDS = defineWords('clothes', [
   },
   {
     id: 'wellies',
-    chinese: '雨靴',
-    jyutping: 'jyu5 hoe1',
+    chinese: '雨鞋',
+    jyutping: 'jyu5 haai4',
     spoken: '水鞋',
     spokenJyutping: 'seoi2 haai4',
     measureWord: '對',
