@@ -31,7 +31,7 @@ export const LANDMARKS_WORDS = defineWords('landmarks', [
   {
     id: 'victoria_peak',
     chinese: '太平山頂',
-    jyutping: 'taai3 ping4 saan1 deng2',
+    jyutping: 'taai3 ping4 saan1 ding2',
     spoken: '山頂',
     spokenJyutping: 'saan1 deng2',
     english: 'Victoria Peak',
