@@ -8,7 +8,7 @@ export const FONTS = {
   chineseBold: 'ChironGoRoundTC-Bold',
   latin: 'Fredoka-Medium',
   latinBold: 'Fredoka-SemiBold',
-  taughtLatin: 'Andika-Regular',
+  taughtLatin: 'Andika',
   taughtLatinBold: 'Andika-Bold',
   kai: 'DinoKai',
   kaiHongKong: 'DinoKaiHK',
