@@ -1,0 +1,5 @@
+const { startPreview } = require('./preview');
+
+module.exports = async function setUpPreview() {
+  globalThis.stopPreview = await startPreview();
+};

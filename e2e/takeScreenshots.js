@@ -1,0 +1,85 @@
+// Usage: npm run screenshots -- [NAME_SUBSTRING] [--size 320x568] [--language en|zhHant]
+// Each file of e2e/screenshots exports an array of `{ name, query, prepare(page) }`.
+const path = require('node:path');
+const { parseArgs } = require('node:util');
+const { OUTPUT_DIRECTORY } = require('../scripts/shared/paths');
+const {
+  closeBrowser,
+  getConsoleErrors,
+  getPageErrors,
+  openApp,
+} = require('./support/browser');
+const { loadDefinitions } = require('./support/definitions');
+const { writeOverviewSheets } = require('./support/overviewSheets');
+const { startPreview } = require('./support/preview');
+
+const SCREENSHOTS_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
+const SIZES = ['320x568', '390x844', '820x1180'];
+const LANGUAGES = ['zhHant', 'en'];
+const ENTRY_ANIMATION_MS = 600;
+
+async function waitUntilRendered(page) {
+  await page.waitForSelector('#root > *', { state: 'attached' });
+  await page.waitForTimeout(ENTRY_ANIMATION_MS);
+  await page.waitForFunction(() =>
+    [...document.images].every(image => image.complete),
+  );
+}
+
+/** Writes one screenshot and returns its path. A failed state is captured too, and sets the exit code. */
+async function takeScreenshot({ name, query, prepare }, size, language) {
+  const [width, height] = size.split('x').map(Number);
+  const page = await openApp({
+    query: { language, ...Object.fromEntries(new URLSearchParams(query)) },
+    viewport: { width, height },
+    deviceScaleFactor: width < 600 ? 2 : 1,
+  });
+  const label = `${size}/${language}/${name}`;
+  try {
+    await prepare?.(page);
+    await waitUntilRendered(page);
+  } catch (error) {
+    console.error(`${label} failed: ${error.message}`);
+    process.exitCode = 1;
+  }
+  const imagePath = path.join(SCREENSHOTS_DIRECTORY, `${label}.png`);
+  await page.screenshot({ path: imagePath });
+  await page.close();
+  new Set([...getPageErrors(page), ...getConsoleErrors(page)]).forEach(
+    message => console.warn(`${label}: ${message.slice(0, 400)}`),
+  );
+  return imagePath;
+}
+
+async function takeScreenshots() {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: {
+      size: { type: 'string', multiple: true, default: SIZES },
+      language: { type: 'string', multiple: true, default: LANGUAGES },
+    },
+  });
+  const [nameFilter] = positionals;
+  const screenshots = loadDefinitions('screenshots', nameFilter);
+  const stopPreview = await startPreview();
+
+  for (const size of values.size) {
+    for (const language of values.language) {
+      const imagePaths = [];
+      for (const screenshot of screenshots) {
+        imagePaths.push(await takeScreenshot(screenshot, size, language));
+      }
+      const sheetName = `${nameFilter ?? 'all'}_${size}_${language}`;
+      const sheetPaths = await writeOverviewSheets(
+        imagePaths,
+        path.join(SCREENSHOTS_DIRECTORY, 'sheets', sheetName),
+      );
+      console.log(sheetPaths.join('\n'));
+    }
+  }
+
+  await closeBrowser();
+  stopPreview();
+}
+
+takeScreenshots();
