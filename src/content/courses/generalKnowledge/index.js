@@ -1,0 +1,3 @@
+import { IDENTIFY_HIDDEN_PICTURE_GAME } from './identifyHiddenPicture';
+
+export const GENERAL_KNOWLEDGE_GAMES = [IDENTIFY_HIDDEN_PICTURE_GAME];

@@ -1,0 +1,1 @@
+export const CHINESE_STORY_GAMES = [];

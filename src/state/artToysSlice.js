@@ -1,0 +1,1 @@
+export const ART_TOYS_REDUCERS = {};

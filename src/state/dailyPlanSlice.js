@@ -1,0 +1,1 @@
+export const DAILY_PLAN_REDUCERS = {};
