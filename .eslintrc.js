@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 // Directories of src/, from the top layer down. A layer imports only from itself
 // and from the layers after it.
 const LAYERS = [
@@ -16,13 +14,13 @@ const TEST_FILES = ['*.test.js', '__tests__/**', 'jest/**'];
 
 const getLayerPaths = layer => layer.map(name => `./src/${name}`);
 
-const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
-  target: getLayerPaths(layer),
-  from: getLayerPaths(LAYERS.slice(0, index + 1).flat()),
-  // Every screen navigates by route name.
-  except: [path.join(__dirname, 'src/navigation/routeNames.js')],
-  message: 'A lower layer must not import a higher one.',
-}));
+const LAYER_ZONES = LAYERS.slice(0, -1).flatMap((layer, index) =>
+  getLayerPaths(layer).map(layerPath => ({
+    from: layerPath,
+    target: getLayerPaths(LAYERS.slice(index + 1).flat()),
+    message: 'A lower layer must not import a higher one.',
+  })),
+);
 const DEV_ZONE = {
   target: './src',
   from: ['./dev', './e2e', './scripts'],

@@ -5,7 +5,7 @@ import {
   isChineseCharacter,
   readSourceCharacters,
 } from '../../scripts/fonts/characters';
-import { FONTS_DIRECTORY } from '../../scripts/shared/paths';
+import { FONTS_DIRECTORY, PROJECT_DIRECTORY } from '../../scripts/shared/paths';
 import { FONTS, KAI_HONG_KONG_CHARACTERS } from '../../src/config/fonts';
 
 const IPA_SYMBOL = /[æðŋθ\u0250-\u02ff]/u;
@@ -39,6 +39,23 @@ describe('font files', () => {
 
   test.each(FONT_NAMES)('%s is the PostScript name of its file', name => {
     expect(openFont(name).postscriptName).toBe(name);
+  });
+
+  // Android needs no list: its build copies the whole directory.
+  test.each([
+    ['ios/DinoSteps/Info.plist', name => `<string>${name}.ttf</string>`],
+    [
+      'ios/DinoSteps.xcodeproj/project.pbxproj',
+      name => `/* ${name}.ttf in Resources */,`,
+    ],
+  ])('%s registers every font', (filePath, formatEntry) => {
+    const text = fs.readFileSync(
+      path.join(PROJECT_DIRECTORY, filePath),
+      'utf8',
+    );
+    expect(
+      FONT_NAMES.filter(name => !text.includes(formatEntry(name))),
+    ).toEqual([]);
   });
 
   test('the UKai subset carries the notice that its licence requires', () => {

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">DinoSteps</string>
+    <string name="app_name">Dino Steps</string>
 </resources>
