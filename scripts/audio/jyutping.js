@@ -31,6 +31,15 @@ function applyReading(tokens, substring, jyutping) {
   });
 }
 
+/** The dictionary reads 呢 as the final particle unless it knows the next word; within a phrase it means "this". */
+function correctDemonstratives(tokens) {
+  tokens.forEach((token, index) => {
+    if (token.character === '呢' && tokens[index + 1]?.syllable) {
+      token.syllable = 'ni1';
+    }
+  });
+}
+
 function validateToken({ character, syllable }) {
   if (HAN_PATTERN.test(character) && syllable) {
     parseSyllable(syllable);
@@ -51,6 +60,7 @@ function getReadingTokens({ text, readings = {} }) {
   const tokens = getConverter()
     .getJyutpingList(text)
     .map(([character, syllable]) => ({ character, syllable }));
+  correctDemonstratives(tokens);
   Object.entries(readings)
     .sort(([first], [second]) => first.length - second.length)
     .forEach(([substring, jyutping]) =>

@@ -1,21 +1,44 @@
-// Readings that replace to-jyutping's in every Cantonese clip. The dictionary matches
-// the longest entry, so a one-character correction leaves its compounds unchanged.
+// Readings that replace to-jyutping's in every Cantonese clip. The longest entry wins.
+// The dictionary stores only irregular words, so a one-character correction also
+// changes that character's regular compounds unless they are listed here.
 const READING_CORRECTIONS = {
   // Particles and interjections.
   吓: 'haa5',
   喔: 'o1',
   嗯: 'm6',
   哦: 'o4',
-  耶: 'je1',
   // 數 alone is the verb "count"; the nouns are compounds.
   數: 'sou2',
-  數一數: 'sou2 jat1 sou2',
   數數: 'sou2 sou3',
-  呢個數: 'ni1 go3 sou3',
-  邊個數: 'bin1 go3 sou3',
-  呢個數字: 'ni1 go3 sou3 zi6',
-  邊個數字: 'bin1 go3 sou3 zi6',
-  兩個數: 'loeng5 go3 sou3',
+  數字: 'sou3 zi6',
+  數目: 'sou3 muk6',
+  數學: 'sou3 hok6',
+  數量: 'sou3 loeng6',
+  數列: 'sou3 lit6',
+  數線: 'sou3 sin3',
+  數式: 'sou3 sik1',
+  數碼: 'sou3 maa5',
+  單數: 'daan1 sou3',
+  雙數: 'soeng1 sou3',
+  總數: 'zung2 sou3',
+  計數: 'gai3 sou3',
+  分數: 'fan1 sou3',
+  次數: 'ci3 sou3',
+  人數: 'jan4 sou3',
+  位數: 'wai2 sou3',
+  歲數: 'seoi3 sou3',
+  點數: 'dim2 sou3',
+  多數: 'do1 sou3',
+  少數: 'siu2 sou3',
+  算數: 'syun3 sou3',
+  嘅數: 'ge3 sou3',
+  個數: 'go3 sou3',
+  逐個數: 'zuk6 go3 sou2',
+  兩個兩個數: 'loeng5 go3 loeng5 go3 sou2',
+  偶數: 'ngau5 sou3',
+  倍數: 'pui5 sou3',
+  整數: 'zing2 sou3',
+  無數: 'mou4 sou3',
   條數: 'tiu4 sou3',
   加數: 'gaa1 sou3',
   減數: 'gaam2 sou3',
@@ -25,6 +48,8 @@ const READING_CORRECTIONS = {
   做到: 'zou6 dou2',
   搵到: 'wan2 dou2',
   估到: 'gu2 dou2',
+  儲到: 'cou5 dou2',
+  會見到: 'wui5 gin3 dou2',
   認到: 'jing6 dou2',
   // 着 is "wear" before clothing.
   着校服: 'zoek3 haau6 fuk6',
@@ -36,6 +61,7 @@ const READING_CORRECTIONS = {
   着件: 'zoek3 gin6',
   着外套: 'zoek3 ngoi6 tou3',
   // Classifiers and verbs with a second reading.
+  坐: 'co5',
   間房: 'gaan1 fong2',
   找返: 'zaau2 faan1',
   轉一轉: 'zyun3 jat1 zyun3',
@@ -49,7 +75,8 @@ const READING_CORRECTIONS = {
   咩聲調: 'me1 sing1 diu6',
   咩聲母: 'me1 sing1 mou5',
   // Changed tones.
-  籃: 'laam2',
+  個籃: 'go3 laam2',
+  個籃球: 'go3 laam4 kau4',
 };
 
 module.exports = { READING_CORRECTIONS };

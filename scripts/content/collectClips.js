@@ -1,6 +1,7 @@
 // Outside Jest, the caller loads scripts/shared/registerBabel.js first.
 const path = require('node:path');
 const glob = require('fast-glob');
+const { getContentItems, getQuestions } = require('../../src/content/catalog');
 const { getClipKey } = require('../../src/content/clips');
 const { VOICE_PREFIXES } = require('../audio/clipFiles');
 const { SOURCE_DIRECTORY } = require('../shared/paths');
@@ -11,23 +12,25 @@ function isClip(value) {
   return Object.hasOwn(VOICE_PREFIXES, value.voice) && 'text' in value;
 }
 
-/** Returns a map from clip key to clip, for the clips at any depth of `root`. */
-function findClips(root) {
-  const clips = new Map();
+/** Returns the objects at any depth of `root` for which `predicate` is true. */
+function findObjects(root, predicate) {
   const visitedObjects = new Set();
   const visitValue = value => {
     if (!value || typeof value !== 'object' || visitedObjects.has(value)) {
       return;
     }
     visitedObjects.add(value);
-    if (isClip(value)) {
-      clips.set(getClipKey(value), value);
-    }
     const isCollection = value instanceof Map || value instanceof Set;
     (isCollection ? value : Object.values(value)).forEach(visitValue);
   };
   visitValue(root);
-  return clips;
+  return [...visitedObjects].filter(predicate);
+}
+
+/** Returns a map from clip key to clip, for the clips at any depth of `root`. */
+function findClips(root) {
+  const clips = findObjects(root, isClip);
+  return new Map(clips.map(clip => [getClipKey(clip), clip]));
 }
 
 /** Returns the exports of every module under src/content. */
@@ -44,10 +47,6 @@ function loadContentModules() {
 
 /** Returns `{ item, questions }` for every item of the catalog. */
 function loadCatalogEntries() {
-  const {
-    getContentItems,
-    getQuestions,
-  } = require('../../src/content/catalog');
   return getContentItems().map(item => ({
     item,
     questions: getQuestions(item.id),
@@ -63,6 +62,7 @@ function collectClips() {
 module.exports = {
   collectClips,
   findClips,
+  findObjects,
   loadCatalogEntries,
   loadContentModules,
 };

@@ -15,6 +15,8 @@ const SUSTAINED_SPEED = 60;
 const CARRIER_SPEED = 75;
 const CARRIER_VOWEL = 'ɜː';
 const SILENCE_THRESHOLD_DB = -28;
+// The first consonant of a cluster such as 'kw' is much weaker than the second.
+const CLUSTER_SILENCE_THRESHOLD_DB = -45;
 // Consonants that Pico speaks only before a vowel, and where to cut that
 // syllable, in milliseconds after the onset of voicing.
 const CARRIER_CUT_MS = {
@@ -37,8 +39,8 @@ const WEAK_FRICATIVE_MS = 300;
 const STOPS = ['p', 't', 'k', 'b', 'd', 'g'];
 const CLOSURE_MS = 50;
 
-function trimSound(samples) {
-  const trimmed = trimSilence(samples, PICO_SAMPLE_RATE, SILENCE_THRESHOLD_DB);
+function trimSound(samples, thresholdDb = SILENCE_THRESHOLD_DB) {
+  const trimmed = trimSilence(samples, PICO_SAMPLE_RATE, thresholdDb);
   return fadeEdges(trimmed, 1, 5);
 }
 
@@ -51,7 +53,10 @@ async function cutFromCarrier(symbols) {
   const ipa = symbols.join('') + CARRIER_VOWEL;
   const syllable = await synthesizeIpa(ipa, CARRIER_SPEED);
   const end = findVoicedRange(syllable, 0.3).start + convertMsToSamples(cutMs);
-  return trimSound(fadeEdges(syllable.slice(0, end), 1, cutMs < 0 ? 10 : 30));
+  const onset = fadeEdges(syllable.slice(0, end), 1, cutMs < 0 ? 10 : 30);
+  return symbols.length > 1
+    ? trimSound(onset, CLUSTER_SILENCE_THRESHOLD_DB)
+    : trimSound(onset);
 }
 
 async function synthesizeConsonant(symbol) {
