@@ -1,13 +1,12 @@
 module.exports = {
-  globalSetup: '<rootDir>/support/previewSetup.js',
-  globalTeardown: '<rootDir>/support/previewTeardown.js',
+  rootDir: '..',
+  roots: ['<rootDir>/e2e'],
+  globalSetup: '<rootDir>/e2e/support/previewSetup.js',
+  globalTeardown: '<rootDir>/e2e/support/previewTeardown.js',
   maxWorkers: 2,
-  setupFilesAfterEnv: ['<rootDir>/support/browserHooks.js'],
+  setupFilesAfterEnv: ['<rootDir>/e2e/support/browserHooks.js'],
   testEnvironment: 'node',
-  testMatch: ['**/*.test.js'],
   testTimeout: 240_000,
-  // The app's Babel preset would add helpers to functions that run in the page.
-  transform: {
-    '/src/.+\\.js$': ['babel-jest', { cwd: `${__dirname}/..` }],
-  },
+  // Babel would put calls to its helpers into functions that run in the page.
+  transformIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
 };
