@@ -9,6 +9,8 @@ const { ASSETS_DIRECTORY, PROJECT_DIRECTORY } = require('../shared/paths');
 const NOTICES_PATH = path.join(ASSETS_DIRECTORY, 'licences.json');
 const NOTICE_FILE_FORMAT =
   /^(?<name>.+)\nLicence: (?<licence>.+)\n\n(?<text>[^]+)$/;
+// Some authors put a flag after their name, which the app's fonts cannot draw.
+const EMOJI = / ?\p{Emoji_Presentation}+/gu;
 const INNERMOST_PACKAGE = /.*node_modules\/((?:@[^/]+\/)?[^/]+)/;
 
 function readFiles(pattern, directory) {
@@ -57,7 +59,8 @@ function readPackageNotice(name) {
   );
   const text = readFiles('{licence,license,notice}*', directory)
     .map(({ content }) => content)
-    .join('\n\n');
+    .join('\n\n')
+    .replace(EMOJI, '');
   return {
     name,
     licence: license,
