@@ -9,6 +9,9 @@ const VOICED_STOPS = ['b', 'd', 'g'];
 const UNSPEAKABLE_PATTERN = /[^\p{Script=Latin}\d\s.,;:!?'"()$%&+=–—-]/u;
 
 function synthesizeText(text) {
+  if (!/[\p{L}\d]/u.test(text)) {
+    throw new Error(`Text "${text}" has no letter or digit`);
+  }
   const plainText = text
     .replace(/[‘’]/g, "'")
     .replace(/[“”]/g, '"')

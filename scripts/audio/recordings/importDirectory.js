@@ -14,7 +14,7 @@ const {
 const { writeWavFile } = require('./wavFiles');
 
 // A file manager that hides extensions leads people to type a second one.
-const EXTENSION_PATTERN = /(\.(wav|m4a|mp3))+$/;
+const EXTENSION_PATTERN = /(\.(wav|m4a|mp3)\s*)+$/;
 const IGNORED_FILE_PATTERNS = ['**/Thumbs.db', '**/desktop.ini'];
 
 /** Returns the clip id that names the file at `relativePath`, or null if it is not an audio file. */
