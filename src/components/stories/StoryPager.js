@@ -1,0 +1,146 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
+import {
+  COLORS,
+  GRADIENTS,
+  SCREEN_MARGIN,
+  TOUCH_TARGETS,
+} from '../../config/theme';
+import { EFFECTS } from '../../content/sounds';
+import { useAudio } from '../../hooks/useAudio';
+import { useLayout } from '../../hooks/useLayout';
+import { BackButton } from '../shared/BackButton';
+import { Gradient } from '../shared/Gradient';
+import { SpeakerButton } from '../shared/SpeakerButton';
+import { PageControls } from './PageControls';
+import { StoryPicture } from './StoryPicture';
+
+// Above the distance that TapTarget allows, so that a sliding tap on a word stays a tap.
+const SWIPE_START_DISTANCE = 26;
+const PAGE_TURN_DISTANCE = 36;
+const PAGE_DRAG_RATIO = 0.4;
+const PAGE_COLORS = [...GRADIENTS.warm].reverse();
+
+/**
+ * A whole picture-book screen: the page's picture, its text, Back, a read-to-me
+ * speaker, footprints, and page turning by swipe or button.
+ *
+ * - `pages` is a list of `{ illustration, audio }`. `audio` is a clip or a list
+ *   of clips, spoken when the page opens and when the speaker is tapped.
+ * - `renderPage(page, { pageIndex, clipIndex })` returns what goes under the
+ *   picture, which takes the remaining height. It is remounted on each turn.
+ *   `clipIndex` is the index in `audio` of the clip being spoken, or null.
+ * - `onFinish` is called on a turn past the last page, where the Next button
+ *   shows `finishIcon` and is named `finishLabel`.
+ */
+export function StoryPager({
+  pages,
+  renderPage,
+  finishIcon,
+  finishLabel,
+  onFinish,
+  testID,
+}) {
+  const { insets, uiScale } = useLayout();
+  const { speakClips, playEffect } = useAudio();
+  const [pageIndex, setPageIndex] = useState(0);
+  const [clipIndex, setClipIndex] = useState(null);
+  const readingCountRef = useRef(0);
+  const dragOffset = useSharedValue(0);
+  const page = pages[pageIndex];
+
+  const readPage = useCallback(() => {
+    const readingId = ++readingCountRef.current;
+    speakClips(page.audio, { onClipStart: setClipIndex }).then(() => {
+      // An interrupted reading resolves after its successor has started.
+      if (readingId === readingCountRef.current) {
+        setClipIndex(null);
+      }
+    });
+  }, [page.audio, speakClips]);
+  useFocusEffect(readPage);
+
+  const turnPage = useLatestCallback(step => {
+    const nextIndex = pageIndex + step;
+    if (nextIndex === pages.length) {
+      onFinish();
+    } else if (nextIndex >= 0) {
+      playEffect(EFFECTS.flip);
+      setPageIndex(nextIndex);
+    }
+  });
+
+  const swipe = usePanGesture({
+    activeOffsetX: [-SWIPE_START_DISTANCE, SWIPE_START_DISTANCE],
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      dragOffset.set(translationX * PAGE_DRAG_RATIO);
+    },
+    onDeactivate: ({ translationX, canceled }) => {
+      'worklet';
+      dragOffset.set(withSpring(0, { duration: 250 }));
+      if (!canceled && Math.abs(translationX) > PAGE_TURN_DISTANCE) {
+        scheduleOnRN(turnPage, translationX < 0 ? 1 : -1);
+      }
+    },
+  });
+  const dragStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: dragOffset.get() }],
+  }));
+
+  const buttonSize = TOUCH_TARGETS.child * uiScale;
+  return (
+    <View
+      testID={testID}
+      style={[styles.screen, { paddingBottom: insets.bottom }]}
+    >
+      <Gradient colors={PAGE_COLORS} style={StyleSheet.absoluteFill} />
+      <GestureDetector gesture={swipe}>
+        <Animated.View testID="story-page" style={[styles.page, dragStyle]}>
+          <StoryPicture illustration={page.illustration} />
+          <View key={pageIndex}>
+            {renderPage(page, { pageIndex, clipIndex })}
+          </View>
+        </Animated.View>
+      </GestureDetector>
+      <PageControls
+        pageIndex={pageIndex}
+        pageCount={pages.length}
+        finishIcon={finishIcon}
+        finishLabel={finishLabel}
+        onTurn={turnPage}
+      />
+      <View style={[styles.header, { top: insets.top + 8 }]}>
+        <BackButton size={buttonSize} />
+        <SpeakerButton
+          testID="read-page"
+          clips={page.audio}
+          size={buttonSize}
+          onPress={readPage}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.background },
+  page: { flex: 1 },
+  header: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+});
