@@ -1,3 +1,4 @@
+require('../../scripts/shared/registerBabel');
 const path = require('node:path');
 const glob = require('fast-glob');
 

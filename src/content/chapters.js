@@ -24,3 +24,16 @@ export const CHAPTERS = {
     routeName: ROUTES.chapter3,
   },
 };
+
+export const CHAPTER_1_ROOMS = [
+  {
+    title: { zhHant: '練習室', en: 'Practice' },
+    illustration: 'ladder',
+    routeName: ROUTES.practiceRoom,
+  },
+  {
+    title: { zhHant: '小一面試', en: 'Interview' },
+    illustration: 'school',
+    routeName: ROUTES.interviewClass,
+  },
+];

@@ -5,11 +5,11 @@ import { getNumberWord, getWord } from './vocabulary';
 
 /** Returns a picture choice that says the word's everyday Cantonese name. */
 export function createWordChoice(wordId) {
-  const { illustration, chinese, english, spokenAudio } = getWord(wordId);
+  const { illustration, label, spokenAudio } = getWord(wordId);
   return {
     id: wordId,
     illustration,
-    label: { zhHant: chinese, en: english },
+    label,
     audio: spokenAudio,
   };
 }
@@ -29,11 +29,11 @@ export function createWordChoices({
 
 /** Returns a choice that shows the numeral with that many dots. Its id is the number. */
 export function createNumberChoice(value) {
-  const { chinese, english, chineseAudio } = getNumberWord(value);
+  const { label, chineseAudio } = getNumberWord(value);
   return {
     id: value,
     quantity: value,
-    label: { zhHant: chinese, en: english },
+    label,
     audio: chineseAudio,
   };
 }

@@ -38,3 +38,13 @@ export function applyLadderAttempt(ladder, { level, correct, firstTry }) {
     ? countPass(counted)
     : counted;
 }
+
+/** Returns what there is to celebrate between two states of a ladder, or null. */
+export function findLadderEvent(before = INITIAL_LADDER, after = before) {
+  if (after.unlockedLevel > before.unlockedLevel) {
+    return { type: 'unlocked', level: after.unlockedLevel };
+  }
+  return isLadderComplete(after) && !isLadderComplete(before)
+    ? { type: 'completed', level: after.unlockedLevel }
+    : null;
+}

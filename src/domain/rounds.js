@@ -7,9 +7,19 @@ export function shuffleChoices(question, random) {
     : { ...question, choices: shuffleItems(question.choices, random) };
 }
 
-/** Draws a round of `questionCount` different questions from `questions`. */
-export function createRound(questions, questionCount, random) {
-  return sampleItems(questions, questionCount, random).map(question =>
-    shuffleChoices(question, random),
-  );
+/**
+ * Draws a round of different questions from the content `item`: `roundLength`
+ * of them, or, if it has `roundSections`, `count` of each `section` in order.
+ */
+export function createRound(item, random) {
+  const { roundLength, roundSections = [{ count: roundLength }] } = item;
+  return roundSections
+    .flatMap(({ section, count }) =>
+      sampleItems(
+        item.getQuestions().filter(question => question.section === section),
+        count,
+        random,
+      ),
+    )
+    .map(question => shuffleChoices(question, random));
 }

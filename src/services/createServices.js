@@ -3,6 +3,8 @@ import LinearGradient from 'react-native-linear-gradient';
 import Video from 'react-native-video';
 import { AUDIO_MANIFEST } from '../assets/audioManifest';
 import { createAudioService } from './AudioService/createAudioService';
+import { createBillingServices } from './BillingService';
+import { createDocumentServices } from './DocumentService';
 
 /** Creates everything through which the app reaches the phone. */
 export function createServices() {
@@ -13,5 +15,7 @@ export function createServices() {
     random: Math.random,
     GradientView: LinearGradient,
     MediaView: Video,
+    ...createBillingServices(),
+    ...createDocumentServices(),
   };
 }

@@ -6,7 +6,8 @@ const profilesSlice = createSlice({
   initialState: { list: [], activeId: null },
   reducers: {
     addProfile(state, { payload: profile }) {
-      if (state.list.length < MAXIMUM_PROFILE_COUNT) {
+      const isNew = state.list.every(({ id }) => id !== profile.id);
+      if (isNew && state.list.length < MAXIMUM_PROFILE_COUNT) {
         state.list.push(profile);
         state.activeId = profile.id;
       }

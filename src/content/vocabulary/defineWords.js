@@ -18,6 +18,7 @@ function createWord(topic, entry) {
     illustration: entry.id,
     ...entry,
     topic,
+    label: { zhHant: chinese, en: english },
     spoken,
     spokenJyutping,
     graphemes: parseGraphemes(entry.graphemes),

@@ -1,10 +1,11 @@
 import { createCantoneseClip } from '../../clips';
 
-export const SMALL_SCALE = 0.55;
+const SMALL_SCALE = 0.55;
 
 /**
  * A bin shows `labelIllustrations` on its front, says its name when tapped and
- * accepts the words `wordIds`, drawn at `scale`.
+ * accepts the words `wordIds`, drawn at `scale`. With `isSmall`, the bin is
+ * small rather than its label.
  */
 function defineBin({ id, label, spoken, wordIds, scale = 1, ...pictures }) {
   return {
@@ -32,15 +33,16 @@ export const SIZE_BINS = [
     label: ['大', 'Big'],
     spoken: '大籃',
     illustration: 'basket_wicker',
-    labelIllustrations: [],
+    labelIllustrations: ['elephant'],
   }),
   defineBin({
     id: 'small',
     label: ['小', 'Small'],
     spoken: '細籃',
     illustration: 'basket_wicker',
-    labelIllustrations: [],
+    labelIllustrations: ['mouse'],
     scale: SMALL_SCALE,
+    isSmall: true,
   }),
 ];
 

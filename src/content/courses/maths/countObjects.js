@@ -18,6 +18,7 @@ const DIM_SUM_IDS = [
   'pineapple_bun',
 ];
 const TRAY_CAPACITY = 12;
+const LARGEST_NUMBER = 20;
 const MAXIMUM_BY_CLASS = { N: 3, K1: 5, K2: 10, K3: 20 };
 
 const COUNTING_SKILL = defineSkill({
@@ -64,19 +65,24 @@ const STAGES_BY_CLASS = {
   K3: [
     { mode: 'count', tasks: [[11, 10], [12, 10], [13, 10], [14, 10], [15, 10], [16, 10], [17, 10], [18, 10], [19, 10], [20, 10]] },
     { mode: 'count', tasks: [[11, 7], [12, 9], [13, 8], [14, 9], [15, 12], [16, 11], [17, 13], [18, 12], [19, 15], [20, 14]] },
-    { mode: 'serve', tasks: [[11, 8], [12, 10], [13, 9], [14, 11], [15, 10], [16, 12], [17, 14], [18, 13], [19, 12], [20, 15]] },
+    { mode: 'serve', tasks: [[11, 8], [12, 10], [13, 9], [14, 11], [15, 10], [16, 12], [17, 14], [18, 13], [17, 10], [18, 15]] },
   ],
 };
 
-function createPieces({ word, count, mode, random }) {
-  const pieces = Array(count).fill(word.illustration);
+function createPieces({ word, total, steamerCount, mode, random }) {
+  const count = total - steamerCount;
+  const pieces = Array(count).fill(word.id);
   if (mode === 'count') {
     return pieces;
   }
-  // One tray cell stays free for the steamer.
-  const extraCount = Math.min(3, count + 1, TRAY_CAPACITY - 1 - count);
+  const extraCount = Math.min(
+    3,
+    count + 1,
+    TRAY_CAPACITY - count,
+    LARGEST_NUMBER - total,
+  );
   if (mode === 'serve') {
-    return [...pieces, ...Array(extraCount).fill(word.illustration)];
+    return [...pieces, ...Array(extraCount).fill(word.id)];
   }
   const otherIds = DIM_SUM_IDS.filter(id => id !== word.id);
   return shuffleItems(
@@ -134,10 +140,11 @@ function createQuestions({ classLevel, stage, choiceCount, random }) {
         mode,
         steamerCount,
         isScattered: classLevel === 'K2',
-        targetIllustration: word.illustration,
-        pieceIllustrations: createPieces({
+        targetWordId: word.id,
+        pieceWordIds: createPieces({
           word,
-          count: total - steamerCount,
+          total,
+          steamerCount,
           mode,
           random,
         }),

@@ -1,0 +1,1 @@
+export const EMOTIONS_INTERACTIONS = {};

@@ -1,0 +1,4 @@
+export const GENERAL_KNOWLEDGE_INTERACTIONS = {
+  identifyHiddenPicture: () =>
+    require('./IdentifyHiddenPicture').IdentifyHiddenPicture,
+};

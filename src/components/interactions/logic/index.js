@@ -1,0 +1,3 @@
+export const LOGIC_INTERACTIONS = {
+  classifyObjects: () => require('./ClassifyObjects').ClassifyObjects,
+};

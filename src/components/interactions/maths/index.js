@@ -1,0 +1,3 @@
+export const MATHS_INTERACTIONS = {
+  countObjects: () => require('./CountObjects').CountObjects,
+};

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, FONT_SIZES, TOUCH_TARGETS } from '../../config/theme';
+import { AppText } from '../shared/AppText';
+import { Illustration } from '../shared/Illustration';
+import { TapTarget } from '../shared/TapTarget';
+
+/** A row of a parent card that opens something. */
+export function LinkRow({ icon, title, caption, ...tapProps }) {
+  return (
+    <TapTarget
+      label={caption ? `${title}, ${caption}` : title}
+      pressedScale={0.98}
+      style={styles.row}
+      {...tapProps}
+    >
+      {icon && <Illustration id={icon} size={40} />}
+      <View style={styles.texts}>
+        <AppText isBold>{title}</AppText>
+        {caption && (
+          <AppText size={FONT_SIZES.caption} color={COLORS.textSecondary}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+      <Illustration id="icon_chevron" size={20} />
+    </TapTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: TOUCH_TARGETS.parent,
+  },
+  texts: { flex: 1 },
+});

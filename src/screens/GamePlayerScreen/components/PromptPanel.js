@@ -1,0 +1,84 @@
+import clamp from 'lodash/clamp';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/shared/AppText';
+import { Dino } from '../../../components/shared/Dino';
+import { SpeakerButton } from '../../../components/shared/SpeakerButton';
+import { SpeechBubble } from '../../../components/shared/SpeechBubble';
+import { TOUCH_TARGETS } from '../../../config/theme';
+import { useLayout } from '../../../hooks/useLayout';
+
+const STACKED_MINIMUM_HEIGHT = 170;
+const CHINESE_PATTERN = /[\u2E80-\uFFEF]/;
+
+/** Returns a font size at which `text` fits in `width` by `height` points. */
+function fitFontSize(text, width, height, maximumSize) {
+  // Widths are in em and allow for the space that line breaks waste.
+  const textWidth = Array.from(text).reduce(
+    (sum, character) => sum + (CHINESE_PATTERN.test(character) ? 1.2 : 0.68),
+    0,
+  );
+  const lineCounts = [1, 2, 3, 4, 5];
+  const sizes = lineCounts.map(lineCount =>
+    Math.min((width * lineCount) / textWidth, height / (1.25 * lineCount)),
+  );
+  return clamp(Math.floor(Math.max(...sizes)), 12, maximumSize);
+}
+
+/** Dino, the question's caption and the button that repeats it. Short screens get one row. */
+export function PromptPanel({ text, clips, pose, width, height, onReplay }) {
+  const { uiScale } = useLayout();
+  const isStacked = height >= STACKED_MINIMUM_HEIGHT;
+  const speakerSize = TOUCH_TARGETS.child * uiScale;
+  const dinoSize = Math.min(height, width * (isStacked ? 0.42 : 0.23));
+  const bubbleWidth = width - dinoSize - 22;
+  const fontSize = isStacked
+    ? fitFontSize(
+        text,
+        bubbleWidth - 24,
+        height - speakerSize - 48,
+        26 * uiScale,
+      )
+    : fitFontSize(
+        text,
+        bubbleWidth - speakerSize - 22,
+        height - 20,
+        22 * uiScale,
+      );
+
+  return (
+    <View style={[styles.panel, { width, height }]}>
+      <Dino pose={pose} size={dinoSize} style={styles.dino} />
+      <SpeechBubble
+        style={[
+          { width: bubbleWidth },
+          isStacked ? styles.stackedBubble : styles.rowBubble,
+        ]}
+      >
+        <AppText
+          testID="prompt"
+          isBold
+          size={fontSize}
+          align="center"
+          style={!isStacked && styles.rowText}
+        >
+          {text}
+        </AppText>
+        <SpeakerButton clips={clips} size={speakerSize} onPress={onReplay} />
+      </SpeechBubble>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 4 },
+  dino: { alignSelf: 'flex-end' },
+  stackedBubble: { gap: 8, paddingHorizontal: 12, paddingTop: 14 },
+  rowBubble: {
+    flexDirection: 'row',
+    gap: 4,
+    paddingLeft: 12,
+    paddingRight: 6,
+    paddingVertical: 6,
+  },
+  rowText: { flex: 1 },
+});

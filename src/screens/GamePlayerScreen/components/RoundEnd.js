@@ -1,0 +1,91 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { AppText } from '../../../components/shared/AppText';
+import { BackButton } from '../../../components/shared/BackButton';
+import { Backdrop } from '../../../components/shared/Backdrop';
+import { Confetti } from '../../../components/shared/Confetti';
+import { Dino } from '../../../components/shared/Dino';
+import { IconButton } from '../../../components/shared/IconButton';
+import { LightStatusBar } from '../../../components/shared/LightStatusBar';
+import { COLORS, TONES } from '../../../config/theme';
+import { ROUND_END_CLIPS, SPEECH } from '../../../content/sounds';
+import { useSpeechOnFocus } from '../../../hooks/useAudio';
+import { useLayout } from '../../../hooks/useLayout';
+import { selectActiveProfile } from '../../../state/selectors/profileSelectors';
+import { EarnedStars, useStarSequence } from './EarnedStars';
+
+const LADDER_CLIPS = {
+  unlocked: SPEECH.levelUnlocked,
+  completed: SPEECH.ladderComplete,
+};
+
+/** The end screen. `ladderEvent`, if any, is `{ type: 'unlocked' | 'completed', level }`. */
+export function RoundEnd({ stars, ladderEvent, onReplay }) {
+  const { t } = useTranslation();
+  const { nickname } = useSelector(selectActiveProfile);
+  const { width, height, insets } = useLayout();
+  const { shownCount, isComplete } = useStarSequence(stars);
+  // The backdrop covers the screen by height, so the content scales with it.
+  const scale = Math.min(height / 844, width / 350);
+  const buttonSize = Math.max(72, 96 * scale);
+
+  useSpeechOnFocus([ROUND_END_CLIPS[stars], LADDER_CLIPS[ladderEvent?.type]]);
+
+  return (
+    <View testID="round-end" style={styles.screen}>
+      <LightStatusBar />
+      <Backdrop id="backdrop_celebration" />
+      <View style={[styles.sky, { paddingTop: insets.top + 24 * scale }]}>
+        <EarnedStars stars={stars} shownCount={shownCount} size={132 * scale} />
+        <View style={styles.titles}>
+          <AppText
+            role="heading"
+            isBold
+            size={40 * scale}
+            color={COLORS.textInverse}
+            align="center"
+          >
+            {ladderEvent
+              ? t(`player.ladder.${ladderEvent.type}`, ladderEvent)
+              : t(`player.endTitle.${stars}`)}
+          </AppText>
+          <AppText
+            isBold
+            size={Math.max(16, 20 * scale)}
+            color={COLORS.textInverse}
+            align="center"
+          >
+            {t(`player.endMessage.${stars}`, { nickname })}
+          </AppText>
+        </View>
+        <Dino pose="cheer" size={270 * scale} />
+      </View>
+      <View style={[styles.lawn, { paddingBottom: insets.bottom }]}>
+        <BackButton size={buttonSize} />
+        <IconButton
+          testID="replay"
+          icon="icon_replay"
+          label={t('common.replay')}
+          tone={TONES.action}
+          size={buttonSize}
+          onPress={onReplay}
+        />
+      </View>
+      {isComplete && <Confetti />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.colorPrimary },
+  sky: { height: '75%', alignItems: 'center', justifyContent: 'space-between' },
+  titles: { paddingHorizontal: 16 },
+  lawn: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 32,
+  },
+});

@@ -1,0 +1,39 @@
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/shared/AppText';
+import { Dino } from '../../../components/shared/Dino';
+import { SpeechBubble } from '../../../components/shared/SpeechBubble';
+import { TapTarget } from '../../../components/shared/TapTarget';
+import { SPEECH } from '../../../content/sounds';
+import { useAudio, useSpeechOnFocus } from '../../../hooks/useAudio';
+import { useLayout } from '../../../hooks/useLayout';
+import { useServices } from '../../../hooks/useServices';
+
+const NOON_HOUR = 12;
+
+export function Greeting({ nickname, height }) {
+  const { t } = useTranslation();
+  const { getTime } = useServices();
+  const { speakClips } = useAudio();
+  const { uiScale, isCompact } = useLayout();
+  const isMorning = dayjs(getTime()).hour() < NOON_HOUR;
+  useSpeechOnFocus(SPEECH.home);
+  return (
+    <View style={[styles.greeting, { height }]}>
+      <TapTarget label={t('home.dino')} onPress={() => speakClips(SPEECH.home)}>
+        <Dino pose="wave" size={height} />
+      </TapTarget>
+      <SpeechBubble style={styles.bubble}>
+        <AppText isBold size={isCompact ? 17 : 20 * uiScale} align="center">
+          {t(isMorning ? 'home.goodMorning' : 'home.hello', { nickname })}
+        </AppText>
+      </SpeechBubble>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  greeting: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
+  bubble: { flexShrink: 1, marginTop: 10 },
+});

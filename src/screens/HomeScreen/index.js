@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Backdrop } from '../../components/shared/Backdrop';
+import { MAXIMUM_CONTENT_WIDTH, SCREEN_MARGIN } from '../../config/theme';
+import { CHAPTERS } from '../../content/chapters';
+import { useLayout } from '../../hooks/useLayout';
+import { selectActiveProfile } from '../../state/selectors/profileSelectors';
+import { ChapterCard } from './components/ChapterCard';
+import { Greeting } from './components/Greeting';
+import { HomeHeader } from './components/HomeHeader';
+
+const HEADER_HEIGHT = 69;
+const CARD_HEIGHT_RATIO = 0.44;
+
+export function HomeScreen({ navigation }) {
+  const profile = useSelector(selectActiveProfile);
+  const { width, safeHeight, insets, uiScale, isCompact } = useLayout();
+  const gap = isCompact ? 6 : 12;
+  const contentWidth = Math.min(
+    width - 2 * SCREEN_MARGIN,
+    MAXIMUM_CONTENT_WIDTH,
+  );
+  const availableHeight = safeHeight - HEADER_HEIGHT * uiScale - 5 * gap;
+  const cardHeight = Math.min(
+    contentWidth * CARD_HEIGHT_RATIO,
+    availableHeight * 0.255,
+  );
+  const greetingHeight = Math.min(
+    availableHeight - 3 * cardHeight,
+    contentWidth / 2,
+  );
+  const padding = {
+    paddingTop: insets.top + gap,
+    paddingBottom: insets.bottom + gap,
+  };
+
+  return (
+    <View testID="home" style={styles.screen}>
+      <Backdrop id="backdrop_home" />
+      <View style={[styles.content, padding, { width: contentWidth }]}>
+        <HomeHeader profile={profile} />
+        <Greeting nickname={profile.nickname} height={greetingHeight} />
+        {Object.values(CHAPTERS).map(chapter => (
+          <ChapterCard
+            key={chapter.number}
+            chapter={chapter}
+            width={contentWidth}
+            height={cardHeight}
+            onPress={() => navigation.navigate(chapter.routeName)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, alignItems: 'center', overflow: 'hidden' },
+  content: { flex: 1, justifyContent: 'space-between' },
+});

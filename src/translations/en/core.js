@@ -1,0 +1,143 @@
+export const core = {
+  common: {
+    appName: 'Dino Steps',
+    back: 'Back',
+    close: 'Close',
+    cancel: 'Cancel',
+    save: 'Save',
+    delete: 'Delete',
+    retry: 'Try again',
+    play: 'Play',
+    replay: 'Play again',
+    next: 'Next',
+    previous: 'Previous',
+    undo: 'Undo',
+    listen: 'Listen',
+    audioMissing: 'Sound unavailable',
+    starCount: 'Stars: {{stars}}',
+    step: '{{step}} of {{total}}',
+    discard: 'Discard',
+    discardTitle: 'Discard your changes?',
+    discardMessage: 'They have not been saved.',
+    badge: {
+      locked: 'locked',
+      next: 'play this next',
+      completed: 'completed',
+      warning: 'needs attention',
+    },
+  },
+  classes: { N: 'Nursery', K1: 'K1', K2: 'K2', K3: 'K3' },
+  status: {
+    loading: { title: 'Dino Steps', message: 'Getting ready…' },
+    slow: {
+      title: 'Still opening',
+      message: 'This is taking longer than usual. Nothing has been lost.',
+    },
+    readError: {
+      title: 'Saved progress would not open',
+      message:
+        'It has not been changed. Try again; if this continues, restart the phone and update the app.',
+    },
+    crash: {
+      title: 'Oops, Dino tripped',
+      message: 'Your stars are safe. Tap the button to go back to the start.',
+    },
+  },
+  profile: {
+    welcome: 'Welcome! Who is playing?',
+    nickname: 'Child’s nickname',
+    nicknamePlaceholder: 'For example, Mei',
+    nicknameError: {
+      empty: 'Please type a nickname.',
+      tooLong: 'Please use {{maximum}} characters or fewer.',
+    },
+    avatar: 'Pick a picture',
+    class: 'Class',
+    classCaption: 'You can change it later',
+    ages: { N: 'age 2–3', K1: 'age 3–4', K2: 'age 4–5', K3: 'age 5–6' },
+    start: 'Let’s start',
+    privacy: 'No account and no adverts. Progress stays on this device.',
+    add: 'Add a child',
+    edit: 'Edit profile',
+    delete: 'Delete this profile',
+    deleteTitle: 'Delete {{nickname}}?',
+    deleteMessage:
+      'This child’s stars, progress and pictures will be removed for good. Other children and your subscription are not affected.',
+  },
+  home: {
+    goodMorning: 'Good morning, {{nickname}}!',
+    hello: 'Hello, {{nickname}}!',
+    dino: 'Dino',
+  },
+  hub: { course: '{{className}} course', stage: 'Stage {{stage}}' },
+  player: {
+    showAnswers: 'Show the answers',
+    confirm: 'Done',
+    steamer: 'A steamer with {{quantity}} inside',
+    mistyWindow: 'Misty window: rub to clear',
+    endTitle: { 1: 'You did it!', 2: 'Well done!', 3: 'Brilliant!' },
+    endMessage: {
+      1: 'You kept trying, {{nickname}}!',
+      2: 'Two stars for {{nickname}}!',
+      3: 'All right first time, {{nickname}}!',
+    },
+    ladder: {
+      unlocked: 'Level {{level}} is open!',
+      completed: 'Top of the ladder!',
+    },
+  },
+  locked: {
+    subscription: {
+      title: 'Ask a grown-up',
+      message: 'This one is locked. A grown-up can open it for you.',
+    },
+    progress: {
+      title: 'One step at a time',
+      message: 'Finish the one before, and this one will open.',
+    },
+    grownUp: 'I am a grown-up',
+  },
+  gate: {
+    title: 'For grown-ups',
+    instruction: 'Please answer to continue.',
+    tryAnother: 'Not quite. Here is another one.',
+    erase: 'Delete the last digit',
+    submit: 'Check the answer',
+  },
+  parent: {
+    title: 'Parent area',
+    children: 'Children',
+    playingNow: 'Playing now',
+    tapToSwitch: 'Tap to switch',
+    editProfile: 'Edit {{nickname}}',
+    profileLimit:
+      'A device holds up to {{maximum}} children. Delete one to add another.',
+    reportCard: 'Report card',
+    reportCardCaption: 'Progress, revision and certificates',
+    schoolWordList: 'This week’s school words',
+    schoolWordListCaption: 'Flashcards, practice and worksheets',
+    subscription: 'Subscription',
+    subscribed: 'Everything is unlocked',
+    freePlan: 'You are using the free version',
+    volume: 'Volume',
+    volumeDown: 'Quieter',
+    volumeUp: 'Louder',
+    muted: 'Sound is off. Children who cannot read need to hear the questions.',
+    language: 'Language',
+    languageCaption: 'Questions are always spoken in Cantonese',
+    licences: 'About and licences',
+    licencesCaption: 'Voices, typefaces and data',
+    licenceNotices: 'Licences',
+    writeFailed:
+      'The latest progress could not be saved. Free some space on this device, then try again before you close the app.',
+    about: {
+      voices: 'The Cantonese and British English voices are synthetic.',
+      pictures:
+        'The pictures are original vector drawings in a hand-drawn style.',
+      characters:
+        'Characters, readings and stroke orders are checked against public copies of the Education Bureau’s lexical list. The Bureau has not endorsed this app.',
+      privacy:
+        'There are no adverts and no tracking. Progress stays on this device.',
+    },
+  },
+};
