@@ -1,0 +1,61 @@
+export const FEELINGS_DECK = {
+  id: 'feelings',
+  title: { zhHant: '心情', en: 'Feelings' },
+  illustration: 'happy',
+  rows: [
+    ['happy', '見到你，我很開心。', 'I am happy to see you.'],
+    ['sad', '氣球飛走了，我很傷心。', 'I am sad that my balloon flew away.'],
+    [
+      'angry',
+      '生氣的時候，先深呼吸。',
+      'When you are angry, take a deep breath.',
+    ],
+    ['scared', '打雷了，小狗很害怕。', 'The puppy is scared of the thunder.'],
+    ['surprised', '魔術令大家很驚訝。', 'The magic trick surprises everyone.'],
+    ['tired', '玩了一天，我很疲倦。', 'I am tired after playing all day.'],
+    [
+      'shy',
+      '妹妹害羞，躲在門後。',
+      'My shy little sister hides behind the door.',
+    ],
+    [
+      'excited',
+      '明天去旅行，真興奮！',
+      'I am so excited about our trip tomorrow!',
+    ],
+    ['worried', '別擔心，我來幫你。', "Don't be worried. I will help you."],
+    ['proud', '媽媽為我感到自豪。', 'Mummy is proud of me.'],
+    [
+      'calm',
+      '聽着海浪，我很平靜。',
+      'I feel calm when I listen to the waves.',
+      { 聽: 'ting1' },
+    ],
+    ['bored', '等了很久，真沉悶。', 'I am bored after such a long wait.'],
+    [
+      'hungry',
+      '我肚餓了，想吃麪包。',
+      'I am hungry and would like some bread.',
+    ],
+    [
+      'thirsty',
+      '小貓口渴，要喝水。',
+      'The kitten is thirsty and needs a drink.',
+    ],
+    ['ill', '生病要好好休息。', 'Have a good rest when you are ill.'],
+    [
+      'hurt',
+      '我的膝蓋受傷了。',
+      'I have hurt my knee.',
+      { 膝蓋受: 'sat1 goi3 sau6' },
+    ],
+    ['brave', '我打針很勇敢。', 'I am brave when I have an injection.'],
+    [
+      'curious',
+      '弟弟對甚麼都好奇。',
+      'My little brother is curious about everything.',
+    ],
+    ['lonely', '有朋友就不孤單。', 'With a friend, I am not lonely.'],
+    ['loving', '我們要關愛小動物。', 'We should be loving to little animals.'],
+  ],
+};

@@ -1,0 +1,33 @@
+export const MORE_ANIMALS_DECK = {
+  id: 'more-animals',
+  title: { zhHant: '更多動物', en: 'More Animals' },
+  illustration: 'dolphin',
+  rows: [
+    ['bear', '熊在山洞裏睡覺。', 'The bear sleeps in a cave.'],
+    ['mouse', '老鼠鑽進小洞。', 'The mouse slips into a hole.'],
+    ['bee', '蜜蜂忙着採花蜜。', 'The bee is busy collecting nectar.'],
+    ['hen', '母雞生了一隻蛋。', 'The hen has laid an egg.'],
+    ['rooster', '公雞一早就啼叫。', 'The rooster crows early in the morning.'],
+    ['zebra', '斑馬有黑白的條紋。', 'A zebra has black and white stripes.'],
+    ['snake', '蛇沒有腳。', 'A snake has no legs.'],
+    [
+      'penguin',
+      '企鵝不會飛，但會游泳。',
+      'A penguin cannot fly, but it can swim.',
+    ],
+    ['dolphin', '海豚跳出水面。', 'The dolphin leaps out of the water.'],
+    ['whale', '鯨魚比巴士還大。', 'A whale is bigger than a bus.'],
+    ['crab', '蟹有兩隻大鉗。', 'A crab has two big claws.'],
+    ['octopus', '章魚躲在石頭後面。', 'The octopus hides behind a rock.'],
+    ['ant', '螞蟻合力搬食物。', 'The ants carry food together.'],
+    ['snail', '蝸牛帶着房子走。', 'A snail takes its house along.'],
+    [
+      'caterpillar',
+      '毛蟲會變成蝴蝶。',
+      'The caterpillar will turn into a butterfly.',
+    ],
+    ['owl', '貓頭鷹晚上不睡覺。', 'The owl stays awake at night.'],
+    ['fox', '狐狸有一條大尾巴。', 'A fox has a big tail.'],
+    ['tadpole', '蝌蚪長大變青蛙。', 'A tadpole grows into a frog.'],
+  ],
+};

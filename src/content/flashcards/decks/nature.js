@@ -1,0 +1,27 @@
+export const NATURE_DECK = {
+  id: 'nature',
+  title: { zhHant: '大自然', en: 'Nature' },
+  illustration: 'flower',
+  rows: [
+    ['tree', '我們在樹下乘涼。', 'We cool off under the tree.'],
+    ['flower', '這朵花真香。', 'This flower smells lovely.'],
+    ['leaf', '樹葉慢慢飄下來。', 'The leaf drifts slowly down.'],
+    [
+      'grass',
+      '小草綠油油。',
+      'The grass is bright green.',
+      { 綠油油: 'luk6 jau4 jau4' },
+    ],
+    ['mountain', '香港有很多山。', 'Hong Kong has many mountains.'],
+    ['river', '小河流進大海。', 'The river flows into the sea.'],
+    ['sea', '海上有很多船。', 'There are lots of boats on the sea.'],
+    ['beach', '我在沙灘拾貝殼。', 'I collect shells on the beach.'],
+    ['stone', '這塊石頭滑溜溜。', 'This stone is smooth.'],
+    ['fire', '火很危險，不要碰。', 'Fire is dangerous. Do not touch it.'],
+    ['seed', '我把種子放進泥土。', 'I put the seed in the soil.'],
+    ['sprout', '幼苗需要陽光和水。', 'A sprout needs sunshine and water.'],
+    ['field', '田裏有很多蔬菜。', 'There are lots of vegetables in the field.'],
+    ['wood', '這張椅子是木頭做的。', 'This chair is made of wood.'],
+    ['nest', '鳥巢裏有三隻蛋。', 'There are three eggs in the nest.'],
+  ],
+};

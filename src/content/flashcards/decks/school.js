@@ -1,0 +1,52 @@
+export const SCHOOL_DECK = {
+  id: 'school',
+  title: { zhHant: '學校', en: 'At School' },
+  illustration: 'schoolbag',
+  rows: [
+    ['school', '我在學校很快樂。', 'I am happy at school.'],
+    ['schoolbag', '我自己收拾書包。', 'I pack my own schoolbag.'],
+    ['book', '這本書真有趣。', 'This book is such fun.'],
+    ['pencil', '我用鉛筆寫名字。', 'I write my name with a pencil.'],
+    [
+      'rubber',
+      '請借橡皮擦給我。',
+      'Please lend me your rubber.',
+      { 請: 'cing2' },
+    ],
+    [
+      'ruler',
+      '我用尺子量長短。',
+      'I measure how long things are with a ruler.',
+    ],
+    ['crayon', '這盒蠟筆有八種顏色。', 'This box has eight colours of crayon.'],
+    ['paper', '我用紙摺小船。', 'I fold the paper into a boat.'],
+    ['scissors', '用剪刀要小心。', 'Be careful with scissors.'],
+    ['glue', '我用膠水貼圖畫。', 'I stick the picture on with glue.'],
+    [
+      'paintbrush',
+      '用完畫筆要洗乾淨。',
+      'Wash your paintbrush after you use it.',
+    ],
+    [
+      'pencil_case',
+      '筆袋裏有三枝筆。',
+      'There are three pens in the pencil case.',
+    ],
+    ['water_bottle', '我的水瓶裝滿了。', 'My water bottle is full.'],
+    ['lunch_box', '飯盒裏有甚麼？', 'What is in the lunch box?'],
+    [
+      'blackboard',
+      '老師在黑板上寫字。',
+      'The teacher writes on the blackboard.',
+    ],
+    [
+      'computer',
+      '哥哥用電腦做功課。',
+      'My brother does his homework on the computer.',
+    ],
+    ['piano', '我們跟着鋼琴唱歌。', 'We sing along with the piano.'],
+    ['slide', '大家排隊玩滑梯。', 'We queue up for the slide.'],
+    ['swing', '秋千盪得真高。', 'The swing goes so high.'],
+    ['seesaw', '搖搖板一上一下。', 'The seesaw goes up and down.'],
+  ],
+};
