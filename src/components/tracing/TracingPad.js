@@ -13,7 +13,7 @@ import { DirectionCue, StartDot } from './StrokeCue';
 
 const FRAME_RATIO = 0.04;
 const GUIDE_OPACITY = 0.5;
-const FADED_GUIDE_OPACITY = 0.16;
+const FADED_GUIDE_OPACITY = 0.22;
 
 /** Marks the expected stroke. The faded pass shows only its start, until a miss. */
 function ExpectedStroke({ strokeData, tracing }) {

@@ -34,7 +34,7 @@ const ALPHABET = {
   t: ['tiː', 't', 'tiger'],
   u: ['juː', 'ʌ', 'umbrella'],
   v: ['viː', 'v', 'five'],
-  w: ['ˈdʌbəljuː', 'w', 'watermelon'],
+  w: ['ˈdʌbəljuː', 'w', 'window'],
   x: ['eks', 'ks', 'fox'],
   y: ['waɪ', 'j', 'yellow'],
   z: ['zed', 'z', 'zebra'],

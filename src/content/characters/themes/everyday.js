@@ -101,7 +101,7 @@ export const EVERYDAY_THEMES = [
     rows: [
       ['休', 'jau1', 'rest', 'sleep'],
       ['玩', 'wun6', 'play', 'slide'],
-      ['具', 'geoi6', 'tool', 'hammer'],
+      ['具', 'geoi6', 'tool'],
       ['拼', 'ping3', 'piece together', 'jigsaw'],
       ['球', 'kau4', 'ball', 'ball'],
       ['唱', 'coeng3', 'sing', 'sing'],
@@ -120,9 +120,9 @@ export const EVERYDAY_THEMES = [
       ['舟', 'zau1', 'boat', 'dragon_boat'],
       ['帆', 'faan4', 'sail', 'sailing_boat'],
       ['車', 'ce1', 'car', 'car'],
-      ['汽', 'hei3', 'steam', 'kettle'],
+      ['汽', 'hei3', 'steam'],
       ['飛', 'fei1', 'fly', 'aeroplane'],
-      ['機', 'gei1', 'machine', 'robot'],
+      ['機', 'gei1', 'machine'],
     ],
   },
   {

@@ -105,7 +105,7 @@ export const NATURE_THEMES = [
       ['地', 'dei6', 'ground', 'grass'],
       ['星', 'sing1', 'star', 'star'],
       ['虹', 'hung4', 'rainbow', 'rainbow'],
-      ['氣', 'hei3', 'air', 'balloon'],
+      ['氣', 'hei3', 'air'],
       ['涼', 'loeng4', 'cool', 'electric_fan'],
       ['晴', 'cing4', 'sunny', 'sunny_day'],
       ['暖', 'nyun5', 'warm', 'scarf'],

@@ -4,6 +4,9 @@ import { useLayout } from '../../../hooks/useLayout';
 
 const HEADER_GAP = 12;
 const MAXIMUM_DINO_SIZE = 170;
+/** A larger pad needs strokes longer than a small arm makes comfortably. */
+const MAXIMUM_PAD_SIZE = 600;
+const PHONE_CONTENT_WIDTH = 358;
 
 /** Sizes the parts of the pad screen so that it never scrolls. The pad takes all that it can. */
 export function usePadLayout() {
@@ -16,9 +19,16 @@ export function usePadLayout() {
   const heightBelowCard =
     safeHeight - buttonRowHeight - cardHeight - 4 * gap - EDGE_HEIGHT;
   const padSize = Math.floor(
-    Math.min(availableWidth, heightBelowCard - buttonRowHeight),
+    Math.min(
+      MAXIMUM_PAD_SIZE,
+      availableWidth,
+      heightBelowCard - buttonRowHeight,
+    ),
   );
-  const contentWidth = Math.min(availableWidth, Math.max(padSize, 358));
+  const contentWidth = Math.min(
+    availableWidth,
+    Math.max(padSize, PHONE_CONTENT_WIDTH),
+  );
   const dinoSize = Math.min(
     MAXIMUM_DINO_SIZE * uiScale,
     heightBelowCard - padSize,
