@@ -62,6 +62,9 @@ const READING_CORRECTIONS = {
   着外套: 'zoek3 ngoi6 tou3',
   // Classifiers and verbs with a second reading.
   坐: 'co5',
+  抹: 'maat3',
+  兩粒: 'loeng5 nap1',
+  升上: 'sing1 soeng5',
   間房: 'gaan1 fong2',
   找返: 'zaau2 faan1',
   轉一轉: 'zyun3 jat1 zyun3',
@@ -74,7 +77,14 @@ const READING_CORRECTIONS = {
   咩聲音: 'me1 sing1 jam1',
   咩聲調: 'me1 sing1 diu6',
   咩聲母: 'me1 sing1 mou5',
+  // Sounds.
+  呱呱: 'gwaa1 gwaa1',
+  咕咕: 'gu1 gu1',
+  卜卜卜: 'bok1 bok1 bok1',
   // Changed tones.
+  大籃: 'daai6 laam2',
+  細籃: 'sai3 laam2',
+  住袋: 'zyu6 doi2',
   個籃: 'go3 laam2',
   個籃球: 'go3 laam4 kau4',
 };

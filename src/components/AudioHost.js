@@ -1,4 +1,4 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useLayoutEffect, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { MAXIMUM_VOLUME_LEVEL } from '../config/constants';
@@ -13,7 +13,8 @@ export function AudioHost() {
   const volume = useSelector(selectVolumeLevel) / MAXIMUM_VOLUME_LEVEL;
   const isAppActive = useIsAppActive();
 
-  useEffect(() => audio.setSuspended(!isAppActive), [audio, isAppActive]);
+  // A layout effect, so that audio resumes before screens speak in their effects.
+  useLayoutEffect(() => audio.setSuspended(!isAppActive), [audio, isAppActive]);
 
   return Object.entries(channels).map(
     ([channelName, playback]) =>

@@ -11,7 +11,6 @@ export const COLORS = {
   lawnDark: '#9FDDA4',
   path: '#FFE9C4',
   pathEdge: '#EBC88F',
-  mist: '#E9F3F8',
 };
 
 /** The illustration tones, for example `PALETTE.blue500`. */

@@ -24,7 +24,7 @@ export function OptionPicker({ options, value, onChange, testIDPrefix }) {
               {option.label}
             </AppText>
             {option.caption && (
-              <AppText size={13} color={color}>
+              <AppText size={12} color={color}>
                 {option.caption}
               </AppText>
             )}
@@ -36,14 +36,15 @@ export function OptionPicker({ options, value, onChange, testIDPrefix }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   option: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: TOUCH_TARGETS.parent,
     minHeight: TOUCH_TARGETS.parent,
-    padding: 6,
+    paddingHorizontal: 4,
+    paddingVertical: 6,
     borderRadius: RADII.chip,
     backgroundColor: COLORS.primarySurface,
   },

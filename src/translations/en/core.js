@@ -65,7 +65,7 @@ export const core = {
       'This child’s stars, progress and pictures will be removed for good. Other children and your subscription are not affected.',
   },
   home: {
-    goodMorning: 'Good morning, {{nickname}}!',
+    goodMorning: 'Good morning,\n{{nickname}}!',
     hello: 'Hello, {{nickname}}!',
     dino: 'Dino',
   },

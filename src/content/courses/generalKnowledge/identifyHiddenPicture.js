@@ -29,7 +29,7 @@ const COURSES = {
   K3: {
     clues: LANDMARK_CLUES,
     viewIllustration: 'window_view_sky',
-    disguises: ['closeUp', 'silhouette', 'none'],
+    disguises: ['none', 'closeUp', 'none'],
   },
 };
 
@@ -64,7 +64,6 @@ export const IDENTIFY_HIDDEN_PICTURE_GAME = defineGame({
   id: 'identify-hidden-picture',
   subject: 'general-knowledge',
   title: { zhHant: '抹抹窗', en: 'Misty Window' },
-  titleAudio: createCantoneseClip('抹抹窗', { 抹抹: 'maat3 maat3' }),
   illustration: 'tile_identify_hidden_picture',
   backdrop: 'backdrop_window_room',
   interaction: 'identifyHiddenPicture',

@@ -12,7 +12,7 @@ function defineBin({ id, label, spoken, wordIds, scale = 1, ...pictures }) {
     id,
     label: { zhHant: label[0], en: label[1] },
     audio: createCantoneseClip(spoken),
-    illustration: 'storage_box',
+    illustration: 'storage_crate',
     wordIds,
     scale,
     ...pictures,

@@ -16,6 +16,7 @@ const DIM_SUM_IDS = [
   'spring_roll',
   'sesame_ball',
   'pineapple_bun',
+  'fish_ball',
 ];
 const TRAY_CAPACITY = 12;
 const LARGEST_NUMBER = 20;
@@ -54,7 +55,7 @@ const STAGES_BY_CLASS = {
   ],
   K1: [
     { mode: 'count', tasks: createTasks([2, 3, 4, 5, 3, 4, 5, 1, 4]) },
-    { mode: 'mixed', tasks: createTasks([2, 3, 4, 5, 3, 4, 5, 1, 2]) },
+    { mode: 'mixed', tasks: createTasks([2, 3, 4, 5, 3, 4, 5, 1, 3]) },
     { mode: 'serve', tasks: createTasks([2, 3, 4, 5, 3, 4, 5, 4, 5]) },
   ],
   K2: [

@@ -7,7 +7,6 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
-import { COLORS, RADII } from '../../../../config/theme';
 import { EFFECTS } from '../../../../content/sounds';
 import { useAudio } from '../../../../hooks/useAudio';
 import {
@@ -15,6 +14,7 @@ import {
   getFrameCenter,
   layOutGrid,
 } from '../../../../utils/frames';
+import { Illustration } from '../../../shared/Illustration';
 import { useFadeStyle } from '../../../stage/motion';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
@@ -23,20 +23,28 @@ import { StageView } from '../../../stage/StageView';
 
 const COLUMN_COUNT = 6;
 const PATCH_COUNT = 30;
-const PATCH_SIZE = 68;
+const PATCH_SIZE = 76;
 const WIPE_RADIUS = 42;
 const CLOTH_SIZE = 72;
 const FADE_TIMING = { duration: 220, reduceMotion: ReduceMotion.Never };
 
 function MistPatch({ center, index, wipedFlags }) {
+  const { scale } = useStage();
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(wipedFlags.get()[index] ? 0 : 0.96, FADE_TIMING),
+    opacity: withTiming(wipedFlags.get()[index] ? 0 : 1, FADE_TIMING),
   }));
   return (
     <StageView
+      testID="mist-patch"
       frame={createCenteredFrame(center, PATCH_SIZE)}
-      style={[styles.patch, fadeStyle]}
-    />
+      style={fadeStyle}
+    >
+      <Illustration
+        id="mist_patch"
+        size={PATCH_SIZE * scale}
+        style={{ transform: [{ scaleX: index % 4 < 2 ? 1 : -1 }] }}
+      />
+    </StageView>
   );
 }
 
@@ -122,5 +130,4 @@ export function Mist({ frame, label, isCleared, onWipeStart }) {
 
 const styles = StyleSheet.create({
   pane: { overflow: 'hidden' },
-  patch: { borderRadius: RADII.pill, backgroundColor: COLORS.mist },
 });

@@ -6,41 +6,30 @@ import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
 import { StageView } from '../../../stage/StageView';
 
-const SMALL_BIN_RATIO = 0.62;
-
-/** Returns the square that the bin's drawing takes within the zone `frame`, standing on its floor. */
-export function getBinFrame(bin, frame) {
-  const ratio = bin.isSmall ? SMALL_BIN_RATIO : 1.08;
-  const size = Math.min(frame.width, 140) * ratio;
-  return {
-    x: (frame.width - size) / 2,
-    y: frame.height - size,
-    width: size,
-    height: size,
-  };
-}
-
-/** A container with its picture label. Its zone `frame` includes the space above it. */
-export function SortingBin({ bin, frame, isCorrect, ...buttonProps }) {
+/** The container of a `zone` from layOutBins, with its picture label. */
+export function SortingBin({ zone, isCorrect, ...buttonProps }) {
   const { scale } = useStage();
   const reactionStyle = useReactionStyle({ isCorrect });
-  const binFrame = getBinFrame(bin, frame);
-  const size = binFrame.width;
-  const labelRatio = bin.labelIllustrations.length > 1 ? 0.36 : 0.46;
+  const { frame, size, isCrate, isSmall } = zone;
+  const binFrame = {
+    ...size,
+    x: (frame.width - size.width) / 2,
+    y: frame.height - size.height,
+  };
+  const labelFrame = {
+    x: 0,
+    y: size.height * (isCrate ? 0.37 : 0.45),
+    width: size.width,
+    height: size.height * (isCrate ? 0.51 : 0.45),
+  };
+  const pictureSize = labelFrame.height * (isSmall ? 1 : zone.scale) * scale;
   return (
-    <StageButton frame={frame} {...buttonProps}>
+    <StageButton {...buttonProps}>
       <StageView frame={binFrame} style={reactionStyle}>
-        <StageImage id={bin.illustration} frame={{ ...binFrame, x: 0, y: 0 }} />
-        <StageView
-          frame={{ x: 0, y: size * 0.45, width: size, height: size * 0.45 }}
-          style={styles.label}
-        >
-          {bin.labelIllustrations.map(id => (
-            <Illustration
-              key={id}
-              id={id}
-              size={size * labelRatio * (bin.isSmall ? 1 : bin.scale) * scale}
-            />
+        <StageImage id={zone.illustration} frame={{ ...size, x: 0, y: 0 }} />
+        <StageView frame={labelFrame} style={styles.label}>
+          {zone.labelIllustrations.map(id => (
+            <Illustration key={id} id={id} size={pictureSize} />
           ))}
         </StageView>
       </StageView>

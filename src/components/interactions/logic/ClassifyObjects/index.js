@@ -9,25 +9,11 @@ import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
 import { useDragAndDrop } from '../../../stage/useDragAndDrop';
-import { SortingBin, getBinFrame } from './SortingBin';
+import { BIN_AREA, getPlacedFrame, layOutBins } from './binLayout';
+import { SortingBin } from './SortingBin';
 
 const RUG_FRAME = { x: 0, y: -10, width: 320, height: 160 };
 const PIECE_AREA = { x: 10, y: 16, width: 300, height: 108 };
-const BIN_AREA = { x: 6, y: 176, width: 308, height: 198 };
-const PLACED_SIZE = 64;
-const STACK_STEP = 44;
-
-/** Returns the frame of the `stackIndex`th piece that sticks out of a bin. */
-function getPlacedFrame(zone, stackIndex) {
-  const binFrame = getBinFrame(zone, zone.frame);
-  const rimY = zone.frame.y + binFrame.y + binFrame.height * 0.3;
-  return {
-    x: getFrameCenter(zone.frame).x - PLACED_SIZE / 2,
-    y: rimY - PLACED_SIZE * 0.85 - stackIndex * STACK_STEP,
-    width: PLACED_SIZE,
-    height: PLACED_SIZE,
-  };
-}
 
 /** Put every object into a bin, then confirm. The response maps choice ids to bin ids. */
 export function ClassifyObjects({ question, feedback, onAnswer }) {
@@ -35,15 +21,7 @@ export function ClassifyObjects({ question, feedback, onAnswer }) {
   const { scale } = useStage();
   const [binIdsByChoice, setBinIdsByChoice] = useState({});
 
-  const binFrames = layOutGrid({
-    area: BIN_AREA,
-    count: scene.bins.length,
-    gap: 2,
-  });
-  const zones = scene.bins.map((bin, index) => ({
-    ...bin,
-    frame: binFrames[index],
-  }));
+  const zones = layOutBins(scene.bins);
   const rugFrames = layOutGrid({
     area: PIECE_AREA,
     count: choices.length,
@@ -64,7 +42,11 @@ export function ClassifyObjects({ question, feedback, onAnswer }) {
       return rugFrames[index];
     }
     const stackIds = Object.keys(pickBy(binIdsByChoice, id => id === binId));
-    return getPlacedFrame(findZone(binId), stackIds.indexOf(choice.id));
+    return getPlacedFrame(
+      findZone(binId),
+      stackIds.indexOf(choice.id),
+      stackIds.length,
+    );
   };
 
   const confirmSorting = () => {
@@ -85,7 +67,7 @@ export function ClassifyObjects({ question, feedback, onAnswer }) {
       {zones.map(zone => (
         <SortingBin
           key={zone.id}
-          bin={zone}
+          zone={zone}
           isCorrect={feedback.isCorrect}
           {...getZoneProps(zone)}
         />

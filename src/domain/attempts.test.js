@@ -1,0 +1,45 @@
+import { createAttempt } from './attempts';
+
+const QUESTION = {
+  id: 'words/cat',
+  answer: { rule: 'equals', value: 'cat' },
+  learningItem: { type: 'word', id: 'cat' },
+};
+
+test.each([
+  ['equals', { a: 'x' }, { a: 'x' }, { a: 'y' }],
+  [
+    'oneOf',
+    [
+      [1, 2],
+      [2, 1],
+    ],
+    [2, 1],
+    [2, 2],
+  ],
+  ['sameItems', ['a', 'b'], ['b', 'a'], ['a']],
+  ['sum', 7, [5, 1, 1], [5, 1]],
+])(
+  'the rule %s tells a right response from a wrong one',
+  (rule, value, right, wrong) => {
+    const question = { ...QUESTION, answer: { rule, value } };
+
+    const verdicts = [right, wrong].map(
+      response => createAttempt({ question, response }).correct,
+    );
+
+    expect(verdicts).toEqual([true, false]);
+  },
+);
+
+test('missing audio withholds mastery credit only where the text gives the answer away', () => {
+  const questions = [QUESTION, { ...QUESTION, fallbackPrompt: { en: 'cat' } }];
+
+  const credits = questions.map(
+    question =>
+      createAttempt({ question, response: 'cat', isAudioMissing: true })
+        .hasMasteryCredit,
+  );
+
+  expect(credits).toEqual([true, false]);
+});
