@@ -25,7 +25,7 @@ export const DIM_SUM_WITH_GRANDMA = {
       illustration: 'story_dim_sum_4',
       text: '飛過 茶壺， 飛過 叉燒包， 飛過 伯伯 的 報紙！',
       retelling: '隻蝦餃飛過茶壺，飛過叉燒包，仲飛過隔籬伯伯份報紙添！',
-      en: "It flies over the teapot, over the pork buns and over an old man's newspaper!",
+      en: 'It flies over the teapot, over the pork buns and over an old man’s newspaper!',
     },
     {
       illustration: 'story_dim_sum_5',
@@ -39,7 +39,7 @@ export const DIM_SUM_WITH_GRANDMA = {
       retelling:
         '樂樂再試多次，今次輕輕力夾。得咗喇！佢話：「婆婆，呢隻俾你食！」',
       retellingReadings: { 輕輕: 'heng1 heng1' },
-      en: 'Lok Lok tries again, gently this time. "This one is for Grandma!"',
+      en: 'Lok Lok tries again, gently this time. “This one is for Grandma!”',
     },
   ],
 };

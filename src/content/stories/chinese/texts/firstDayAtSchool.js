@@ -8,13 +8,13 @@ export const FIRST_DAY_AT_SCHOOL = {
       text: '今天， 美美 第一天 上學。 她 拉着 媽媽， 不肯 放手。',
       retelling:
         '今日係美美第一日返學。行到學校門口，佢實一實拖住媽咪，點都唔肯放手。',
-      en: "Today is Mei Mei's first day at school. She holds on to Mummy and will not let go.",
+      en: 'Today is Mei Mei’s first day at school. She holds on to Mummy and will not let go.',
     },
     {
       illustration: 'story_first_day_2',
       text: '媽媽 在 她 的 手心 畫了 一個 心： 「想 我， 就 看看。」',
       retelling: '媽咪喺佢手板度畫咗個心心，話：「掛住我嘅時候，就望吓佢啦。」',
-      en: 'Mummy draws a heart on her palm. "When you miss me, have a look."',
+      en: 'Mummy draws a heart on her palm. “When you miss me, have a look.”',
     },
     {
       illustration: 'story_first_day_3',
@@ -47,7 +47,7 @@ export const FIRST_DAY_AT_SCHOOL = {
       text: '放學 了， 美美 也 給 媽媽 畫 一個 心： 「我 長大 了！」',
       retelling:
         '放學喇！美美都幫媽咪畫咗個心心，話：「我大個女喇！你掛住我，就望吓佢啦！」',
-      en: 'At home time Mei Mei draws a heart for Mummy as well. "I am a big girl now!"',
+      en: 'At home time Mei Mei draws a heart for Mummy as well. “I am a big girl now!”',
     },
   ],
 };

@@ -19,7 +19,7 @@ export const LITTLE_DRAGON_BOATER = {
       illustration: 'story_dragon_boat_3',
       text: '公公 説： 「你 來 打鼓 吧！」 美美 穿上 救生衣。',
       retelling: '公公話：「不如你嚟打鼓啦！」美美好開心，即刻着住件救生衣。',
-      en: '"You can beat the drum!" says Grandpa. Mei Mei puts on a life jacket.',
+      en: '“You can beat the drum!” says Grandpa. Mei Mei puts on a life jacket.',
     },
     {
       illustration: 'story_dragon_boat_4',
@@ -38,7 +38,7 @@ export const LITTLE_DRAGON_BOATER = {
       illustration: 'story_dragon_boat_6',
       text: '到 終點 了！ 美美 的 獎品， 是 一 隻 大 粽子！',
       retelling: '到終點喇！大家一齊歡呼。美美嘅獎品，係一隻好大好大嘅粽呀！',
-      en: "They reach the finish! Mei Mei's prize is a great big rice dumpling!",
+      en: 'They reach the finish! Mei Mei’s prize is a great big rice dumpling!',
     },
   ],
 };

@@ -34,13 +34,13 @@ export const MY_RED_PACKET = {
       text: '爺爺 的 手 真 冷！ 我 知道 要 買 甚麼 了。',
       retelling:
         '我拖住爺爺，嘩，佢隻手好凍呀！我知道要買啲咩喇。你估唔估到呀？',
-      en: "Grandpa's hand is so cold! Now I know what to buy.",
+      en: 'Grandpa’s hand is so cold! Now I know what to buy.',
     },
     {
       illustration: 'story_red_packet_6',
-      text: '我 送 爺爺 一 雙 手套。 他 的 手 暖， 我 的 心 也 暖。',
-      retelling: '我買咗對紅色手套送俾爺爺。爺爺對手暖笠笠，我個心都暖笠笠。',
-      en: 'I give Grandpa a pair of gloves. His hands are warm, and so is my heart.',
+      text: '我 送 爺爺 一 雙 手套。 他 的 手 暖， 心 也 暖。',
+      retelling: '我買咗對紅色手套送俾爺爺。爺爺對手暖笠笠，個心都暖笠笠。',
+      en: 'I give Grandpa a pair of gloves. His hands are warm, and so is his heart.',
     },
   ],
 };

@@ -34,7 +34,7 @@ export const TYPHOON_DAY = {
       text: '「別 怕， 我們 陪 你。」 桌子 變成 了 小 帳篷！',
       retelling:
         '美美話：「唔使驚，我哋陪你。」大家搵張被冚住張枱，變咗個帳幕仔！',
-      en: '"Don\'t be scared. We will stay with you." The table becomes a little tent!',
+      en: '“Don’t be scared. We will stay with you.” The table becomes a little tent!',
     },
     {
       illustration: 'story_typhoon_6',

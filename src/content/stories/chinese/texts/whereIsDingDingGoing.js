@@ -15,19 +15,19 @@ export const WHERE_IS_DING_DING_GOING = {
       illustration: 'story_ding_ding_2',
       text: '叮叮 去 哪裏？ 去 街市。 阿姨 説： 「不是 我 的。」',
       retelling: '叮叮去邊度呀？去街市。賣生果嘅姨姨話：「隻熊仔唔係我㗎。」',
-      en: 'Where is Ding Ding going? To the market. "It is not mine," says the fruit seller.',
+      en: 'Where is Ding Ding going? To the market. “It is not mine,” says the fruit seller.',
     },
     {
       illustration: 'story_ding_ding_3',
       text: '叮叮 去 哪裏？ 去 跑馬地。 小馬 説： 「不是 我 的。」',
       retelling: '叮叮去邊度呀？去跑馬地。馬仔擰擰頭話：「隻熊仔唔係我㗎。」',
-      en: 'Where is Ding Ding going? To Happy Valley. "It is not mine," says the pony.',
+      en: 'Where is Ding Ding going? To Happy Valley. “It is not mine,” says the pony.',
     },
     {
       illustration: 'story_ding_ding_4',
       text: '叮叮 去 哪裏？ 去 中環。 叔叔 説： 「不是 我 的。」',
       retelling: '叮叮去邊度呀？去中環。趕住返工嘅叔叔話：「隻熊仔唔係我㗎。」',
-      en: 'Where is Ding Ding going? To Central. "It is not mine," says the busy man.',
+      en: 'Where is Ding Ding going? To Central. “It is not mine,” says the busy man.',
     },
     {
       illustration: 'story_ding_ding_5',
@@ -40,7 +40,7 @@ export const WHERE_IS_DING_DING_GOING = {
       text: '「是 我 的 小熊！」 叮叮 去 哪裏？ 送 她們 回家！',
       retelling:
         '妹妹大叫：「係我隻熊仔呀！多謝你！」叮叮而家去邊度呀？送佢哋返屋企囉！',
-      en: '"It is my teddy!" Where is Ding Ding going? To take them home!',
+      en: '“It is my teddy!” Where is Ding Ding going? To take them home!',
     },
   ],
 };

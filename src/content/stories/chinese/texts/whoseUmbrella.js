@@ -13,14 +13,14 @@ export const WHOSE_UMBRELLA = {
       illustration: 'story_umbrella_2',
       text: '小兔 跳 過來： 「不是 我 的， 讓 我 躲 一下 吧！」',
       retelling: '兔仔跳過嚟，話：「把遮唔係我㗎，不過俾我避一陣雨先啦！」',
-      en: 'Rabbit hops over. "It is not mine, but let me shelter here!"',
+      en: 'Rabbit hops over. “It is not mine, but let me shelter here!”',
     },
     {
       illustration: 'story_umbrella_3',
       text: '青蛙 和 小狗 也 來 了。 小兔 説： 「快 進來！」',
       retelling:
         '青蛙同狗仔都嚟咗，淋到成身濕晒。兔仔話：「快啲入嚟，一齊遮啦！」',
-      en: 'Frog and Puppy come along too. "Quick, come in!" says Rabbit.',
+      en: 'Frog and Puppy come along too. “Quick, come in!” says Rabbit.',
     },
     {
       illustration: 'story_umbrella_4',
@@ -32,14 +32,14 @@ export const WHOSE_UMBRELLA = {
       illustration: 'story_umbrella_5',
       text: '大家 爬到 大象 頭 上， 一起 給 他 撐傘！',
       retelling: '有辦法喇！大家爬上大笨象個頭度，一齊幫佢擔遮！',
-      en: "Everyone climbs on to Elephant's head, and they hold the umbrella for him!",
+      en: 'Everyone climbs on to Elephant’s head, and they hold the umbrella for him!',
     },
     {
       illustration: 'story_umbrella_6',
       text: '雨 停 了。 小 蝸牛 説： 「雨傘 是 我 的， 下次 再 來！」',
       retelling:
         '停雨喇。蝸牛仔話：「把遮係我㗎，下次再嚟啦！」原來佢一直都喺度，你搵唔搵到佢呀？',
-      en: 'The rain stops. "The umbrella is mine," says little Snail. "Do come again!"',
+      en: 'The rain stops. “The umbrella is mine,” says little Snail. “Do come again!”',
     },
   ],
 };

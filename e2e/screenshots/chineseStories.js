@@ -1,0 +1,30 @@
+const { tapTestId } = require('../support/gestures');
+
+/** A screenshot of the story `storyId` after tapping each of `testIds`. */
+const showStory = (name, storyId, testIds) => ({
+  name: `chinese-story-${name}`,
+  query: {
+    sample: 'premium',
+    screen: 'ChineseStory',
+    params: JSON.stringify({ contentId: `read-chinese-stories.${storyId}` }),
+  },
+  prepare: async page => {
+    for (const testId of testIds) {
+      await tapTestId(page, testId);
+    }
+  },
+});
+
+const turnPages = pageCount => Array(pageCount).fill('next-page');
+
+module.exports = [
+  {
+    name: 'chinese-story-house',
+    query: { sample: 'free', screen: 'StoryHouse' },
+  },
+  showStory('reading', 'first-day', turnPages(1)),
+  showStory('word', 'red-packet', [...turnPages(1), 'word-4']),
+  showStory('retelling', 'umbrella', [...turnPages(5), 'retell-page']),
+  showStory('longest-page', 'red-packet', turnPages(5)),
+  showStory('end', 'moon', turnPages(6)),
+];
