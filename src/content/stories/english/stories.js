@@ -139,7 +139,7 @@ export const ENGLISH_STORIES = [
       ],
       [
         'Dino sits on a log. Dino licks his lips.',
-        '小恐龍坐在木頭上，舔舔嘴唇。',
+        '小恐龍坐在木頭上，舔舔嘴脣。',
       ],
       [
         '“My lid is stuck!” Tug, tug, tug!',
@@ -235,10 +235,10 @@ export const ENGLISH_STORIES = [
     ],
     lesson: {
       mouth: {
-        zhHant: '上排牙齒輕碰下唇，發出震動。',
+        zhHant: '上排牙齒輕碰下脣，發出震動。',
         en: 'Rest your top teeth on your lip and buzz.',
       },
-      mouthSpeech: '上面排牙輕輕掂住下唇，震吓震吓，跟我讀。',
+      mouthSpeech: '上面排牙輕輕掂住下脣，震吓震吓，跟我讀。',
       action: {
         zhHant: '握着方向盤，駕駛小貨車。',
         en: 'Hold the wheel and drive a van.',
@@ -246,7 +246,7 @@ export const ENGLISH_STORIES = [
       actionSpeech: '雙手扮揸車，一路揸，一路讀。',
       parentTip: {
         zhHant:
-          '廣東話沒有 v，孩子常把 vet 讀成 wet，把 van 讀成 fan。先做「夫」的口形，再讓喉嚨發聲；摸着喉嚨會感到震動。嘴唇不要嘟圓。',
+          '廣東話沒有 v，孩子常把 vet 讀成 wet，把 van 讀成 fan。先做「夫」的口形，再讓喉嚨發聲；摸着喉嚨會感到震動。嘴脣不要嘟圓。',
         en: 'Cantonese has no v, so “vet” becomes “wet” and “van” becomes “fan”. Make an f, then add the voice: a hand on the throat feels it buzz. The lips should not be rounded.',
       },
     },
@@ -317,7 +317,7 @@ export const ENGLISH_STORIES = [
       actionSpeech: '扮手板上面有隻飛蛾，輕輕吹佢飛走。',
       parentTip: {
         zhHant:
-          '孩子常用 f 代替這個音，把 thin 讀成 fin。兩個音聽起來很像，所以要用眼看：照鏡子時看得見舌尖才對，牙齒不要碰到下唇。',
+          '孩子常用 f 代替這個音，把 thin 讀成 fin。兩個音聽起來很像，所以要用眼看：照鏡子時看得見舌尖才對，牙齒不要碰到下脣。',
         en: 'Children often use f instead, so “thin” becomes “fin”. The two sound alike, so use a mirror: the tongue tip should show, and the teeth should not touch the lip.',
       },
     },

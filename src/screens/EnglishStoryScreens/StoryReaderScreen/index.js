@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StoryPager } from '../../../components/stories/StoryPager';
+import { ROUTES } from '../../../config/routeNames';
+import { getStoryOfItem } from '../../../content/stories/english';
+import { PageText } from './components/PageText';
+
+function getPagesWithSpokenTitle({
+  pages: [firstPage, ...otherPages],
+  titleAudio,
+}) {
+  return [
+    { ...firstPage, audio: [titleAudio, firstPage.audio] },
+    ...otherPages,
+  ];
+}
+
+export function StoryReaderScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { contentId } = route.params;
+  const pages = useMemo(
+    () => getPagesWithSpokenTitle(getStoryOfItem(contentId)),
+    [contentId],
+  );
+
+  const openLesson = () => {
+    // A repeated tap arrives after the screen has already left.
+    if (navigation.isFocused()) {
+      navigation.replace(ROUTES.soundLesson, { contentId });
+    }
+  };
+
+  return (
+    <StoryPager
+      testID="story-reader"
+      pages={pages}
+      renderPage={page => <PageText page={page} />}
+      finishIcon="icon_star"
+      finishLabel={t('englishStories.openLesson')}
+      onFinish={openLesson}
+    />
+  );
+}
