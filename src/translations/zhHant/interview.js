@@ -1,1 +1,42 @@
-export const interview = {};
+export const interview = {
+  title: '小一面試班',
+  questionCount: '{{total}} 題',
+  position: '第 {{step}} / {{total}} 題',
+  formats: { dss: '直資', traditional: '傳統', both: '直資及傳統' },
+  panel: {
+    open: '家長錦囊',
+    modelAnswer: '參考答案',
+    ownWords: '只供參考，孩子用自己的話回答最好。',
+    sentence: '句子讀法',
+    followUp: '追問',
+    askFollowUp: '請老師追問',
+    askMain: '返回原來的問題',
+    tip: '小貼士',
+  },
+  finish: '完成',
+  categoryEnd: '全部答完了！謝謝你和我聊天。',
+  mock: {
+    title: '模擬面試',
+    invitation: '和陳老師聊 {{total}} 條問題',
+    chooseFormat: '請家長選擇面試形式，陪孩子一起練習。',
+    formatDescriptions: {
+      dss: '輕鬆交談，説出想法和原因',
+      traditional: '一問一答，答案簡短清楚',
+    },
+    practiseCount: '{{total}} 題要再練習',
+    freeNote: '題目來自「自我介紹」，訂閱後會加入其他類別。',
+    disclaimer: '形式只供練習，並非任何學校的試題。',
+    greeting: '小朋友你好！我是陳老師。請坐，不用緊張，我們聊聊天吧。',
+    farewell: '今天聊到這裏。很高興認識你，再見！',
+    start: '開始',
+    showSummary: '家長小結',
+    marks: { confident: '有信心', practiseAgain: '再練習' },
+  },
+  summary: {
+    title: '今天的問題',
+    hasPractice: '下次同一形式的模擬面試，會優先選出「再練習」的題目。',
+    allConfident: '每一題都有信心！下次模擬面試會優先選出新題目。',
+    again: '再面試一次',
+    done: '完成',
+  },
+};

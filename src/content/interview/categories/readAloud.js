@@ -1,0 +1,288 @@
+import { defineInterviewCategory } from '../defineInterviewCategory';
+
+export const READ_ALOUD = defineInterviewCategory({
+  id: 'read-aloud',
+  title: { zhHant: '認字朗讀', en: 'Reading Aloud' },
+  illustration: 'read',
+  format: 'traditional',
+  questions: [
+    {
+      key: 'bird',
+      illustration: 'interview_flying_bird',
+      sentence: '小鳥在天上飛。',
+      speech: '讀吓呢句。邊個喺度飛呀？',
+      caption: '讀一讀。誰在飛？ | Read it aloud. Who is flying?',
+      answer: '係雀仔喺度飛。 | The bird is flying.',
+      followUp: '仲有啲咩識飛㗎？ | What else can fly?',
+      tip: '「小鳥」照字讀，回答時説「雀仔」也可以。 | Read 小鳥 as printed. The everyday 雀仔 is fine in the answer.',
+    },
+    {
+      key: 'family',
+      illustration: 'family',
+      sentence: '我愛爸爸和媽媽。',
+      speech: '讀吓呢句。句子入面有邊兩個屋企人呀？',
+      caption:
+        '讀一讀。句子提到哪兩位家人？ | Read it aloud. Which two relatives are named?',
+      answer: '有爸爸同媽媽。 | Dad and Mum.',
+      followUp: '邊個字係「愛」字呀？ | Which character means love?',
+      tip: '用手指逐字指着讀，一字一音。 | Point to each character: one character, one sound.',
+    },
+    {
+      key: 'apple',
+      illustration: 'apple',
+      sentence: '蘋果是紅色的。',
+      speech: '讀吓呢句。呢個水果係咩顏色㗎？',
+      caption:
+        '讀一讀。這個水果是甚麼顏色？ | Read it aloud. What colour is the fruit?',
+      answer: '蘋果係紅色嘅。 | The apple is red.',
+      followUp: '仲有咩水果係紅色㗎？ | Which other fruit is red?',
+      tip: '朗讀時讀「是」和「的」，不要改成口語。 | Read 是 and 的 as printed, without changing them to speech.',
+    },
+    {
+      key: 'fish',
+      illustration: 'fish',
+      sentence: '小魚在水中游。',
+      speech: '讀吓呢句。佢喺邊度游呀？',
+      caption: '讀一讀。牠在哪裏游？ | Read it aloud. Where is it swimming?',
+      answer: '魚仔喺水入面游。 | The fish is swimming in the water.',
+      followUp:
+        '你搵唔搵到「水」字呀？ | Can you find the character for water?',
+      tip: '看看「游」字左邊的三點水。 | Look at the three drops of water on the left of 游.',
+    },
+    {
+      key: 'sun',
+      illustration: 'sunny_day',
+      sentence: '太陽出來了。',
+      speech: '讀吓呢句。咩嘢出咗嚟呀？',
+      caption: '讀一讀。甚麼出來了？ | Read it aloud. What has come out?',
+      answer: '太陽出咗嚟。 | The sun has come out.',
+      followUp: '咁係朝早定夜晚呀？ | So is it morning or night?',
+      tip: '比較「太」和「大」，找出多了的一點。 | Compare 太 with 大 and find the extra dot.',
+    },
+    {
+      key: 'school',
+      illustration: 'classmate',
+      sentence: '我天天上學去。',
+      speech: '讀吓呢句。小朋友去邊度呀？',
+      caption:
+        '讀一讀。小朋友到哪裏去？ | Read it aloud. Where are the children going?',
+      answer: '小朋友去返學。 | They are going to school.',
+      followUp: '邊個字出現咗兩次呀？ | Which character appears twice?',
+      tip: '解釋「天天」就是每一天。 | Explain that 天天 means every day.',
+    },
+    {
+      key: 'cat',
+      illustration: 'interview_read_cat',
+      sentence: '小貓愛吃魚。',
+      speech: '讀吓呢句。佢鍾意食咩呀？',
+      caption:
+        '讀一讀。牠愛吃甚麼？ | Read it aloud. What does it like to eat?',
+      answer: '貓仔鍾意食魚。 | The cat likes fish.',
+      followUp: '兔仔又鍾意食咩呢？ | What does a rabbit like to eat?',
+      tip: '「吃」讀作 hek3，意思就是「食」。 | 吃 is read hek3 and means the same as 食.',
+    },
+    {
+      key: 'wash',
+      illustration: 'wash_hands',
+      sentence: '吃飯前要洗手。',
+      speech: '讀吓呢句。幾時要咁做呀？',
+      caption:
+        '讀一讀。甚麼時候要這樣做？ | Read it aloud. When should you do this?',
+      answer: '食飯之前要洗手。 | Wash your hands before eating.',
+      followUp: '仲有幾時要洗手呀？ | When else should you wash them?',
+      tip: '在「前」字後面稍為停頓。 | Pause briefly after 前.',
+      readings: { 吃飯: 'hek3 faan6' },
+    },
+    {
+      key: 'rain',
+      illustration: 'umbrella',
+      sentence: '下雨了，快打開雨傘。',
+      speech: '讀吓呢句。天氣點呀？',
+      caption: '讀一讀。天氣怎樣？ | Read it aloud. What is the weather like?',
+      answer: "落緊雨，要開遮。 | It's raining, so we need an umbrella.",
+      followUp:
+        '句子入面有幾多個「雨」字呀？ | How many times does the character for rain appear?',
+      tip: '遇到逗號，停一停再讀。 | Take a short breath at the comma.',
+    },
+    {
+      key: 'moon',
+      illustration: 'interview_read_moon',
+      sentence: '晚上有月亮和星星。',
+      speech: '讀吓呢句。夜晚見到啲咩呀？',
+      caption:
+        '讀一讀。晚上看見甚麼？ | Read it aloud. What can you see at night?',
+      answer: '見到月亮同星星。 | The moon and the stars.',
+      followUp:
+        '邊個字似彎彎嘅月亮呀？ | Which character looks like a curved moon?',
+      tip: '把「月」字和月亮的形狀連起來記。 | Link the shape of 月 to the crescent moon.',
+    },
+    {
+      key: 'kick',
+      illustration: 'kick',
+      sentence: '哥哥在踢足球。',
+      speech: '讀吓呢句。佢做緊咩呀？',
+      caption: '讀一讀。他在做甚麼？ | Read it aloud. What is he doing?',
+      answer: '哥哥踢緊波。 | Big brother is playing football.',
+      followUp:
+        '做呢個動作要用身體邊個部分呀？ | Which part of the body does he use?',
+      tip: '「踢」字左邊是「足」，和腳有關。 | The left side of 踢 is 足, the foot.',
+    },
+    {
+      key: 'dance',
+      illustration: 'dance',
+      sentence: '妹妹喜歡跳舞。',
+      speech: '讀吓呢句。邊個鍾意做呢樣嘢呀？',
+      caption: '讀一讀。誰喜歡這樣做？ | Read it aloud. Who likes doing this?',
+      answer: '係妹妹鍾意跳舞。 | Little sister likes dancing.',
+      followUp:
+        '用「我喜歡」作一句句子吖。 | Make a sentence starting "I like".',
+      tip: '把句子分成「妹妹、喜歡、跳舞」三組來讀。 | Read it in three chunks: 妹妹, 喜歡, 跳舞.',
+      readings: { 嘢呀: 'je5 aa3' },
+    },
+    {
+      key: 'flowers',
+      illustration: 'interview_read_flowers',
+      sentence: '花園裏有三朵花。',
+      speech: '讀吓呢句。一共有幾多朵呀？',
+      caption: '讀一讀。一共有多少朵？ | Read it aloud. How many are there?',
+      answer: '一共有三朵花。 | There are three flowers.',
+      followUp:
+        '「一」、「二」、「三」有咩唔同呀？ | How do the characters for one, two and three differ?',
+      tip: '不認得「裏」也不要緊，先讀下去。 | If 裏 is new, skip it and keep going.',
+    },
+    {
+      key: 'rabbit',
+      illustration: 'rabbit',
+      sentence: '小白兔的耳朵長。',
+      speech: '讀吓呢句。佢邊度好長呀？',
+      caption:
+        '讀一讀。牠哪裏很長？ | Read it aloud. Which part of it is long?',
+      answer: "白兔隻耳仔好長。 | The rabbit's ears are long.",
+      followUp: '「長」嘅相反係咩呀？ | What is the opposite of long?',
+      tip: '這裏的「長」讀 coeng4，和「長大」不同。 | 長 is coeng4 here, unlike the zoeng2 of 長大.',
+    },
+    {
+      key: 'bus',
+      illustration: 'bus',
+      sentence: '我們坐巴士回家。',
+      speech: '讀吓呢句。佢哋搭咩車呀？',
+      caption: '讀一讀。他們乘甚麼車？ | Read it aloud. What are they riding?',
+      answer: '佢哋搭巴士返屋企。 | They are taking the bus home.',
+      followUp:
+        '你喺邊度見過「巴士」兩個字呀？ | Where have you seen the word for bus?',
+      tip: '街上的站牌和招牌都是認字卡。 | Street signs and bus stops make good flashcards.',
+    },
+    {
+      key: 'teacher',
+      illustration: 'interview_greet_teacher',
+      sentence: '老師，早安！',
+      speech: '讀吓呢句。小朋友同邊個打招呼呀？',
+      caption:
+        '讀一讀。小朋友向誰打招呼？ | Read it aloud. Who is the child greeting?',
+      answer: '佢同老師打招呼。 | She is greeting her teacher.',
+      followUp: '瞓覺之前又會講咩呢？ | What do you say at bedtime?',
+      tip: '看見感嘆號，用有精神的語氣讀。 | An exclamation mark calls for a bright voice.',
+    },
+    {
+      key: 'cow',
+      illustration: 'interview_read_cow',
+      sentence: '牛和羊都吃草。',
+      speech: '讀吓呢句。有邊兩種動物呀？',
+      caption:
+        '讀一讀。有哪兩種動物？ | Read it aloud. Which two animals are there?',
+      answer:
+        '有牛同羊，佢哋都食草。 | A cow and a sheep. They both eat grass.',
+      followUp:
+        '邊個字頭頂有兩隻角呀？ | Which character has two horns on top?',
+      tip: '「牛」和「羊」字形相近，可以並排比較。 | 牛 and 羊 look alike, so compare them side by side.',
+    },
+    {
+      key: 'size',
+      illustration: 'interview_read_size',
+      sentence: '大象大，老鼠小。',
+      speech: '讀吓呢句。邊兩個字意思相反呀？',
+      caption:
+        '讀一讀。哪兩個字意思相反？ | Read it aloud. Which two characters are opposites?',
+      answer: '「大」同「小」意思相反。 | Big and small are opposites.',
+      followUp: '你仲識邊啲相反詞呀？ | Which other opposites do you know?',
+      tip: '邊讀邊用手比出大和小。 | Show big and small with your hands as you read.',
+    },
+    {
+      key: 'milk',
+      illustration: 'milk',
+      sentence: '我每天喝一杯牛奶。',
+      speech: '讀吓呢句。佢飲幾多杯呀？',
+      caption: '讀一讀。他喝多少杯？ | Read it aloud. How many glasses?',
+      answer: '每日飲一杯。 | One glass a day.',
+      followUp: '仲有咩可以講「一杯」㗎？ | What else comes in a glass?',
+      tip: '留意量詞「杯」，再找其他例子。 | Notice the measure word 杯 and find more examples.',
+    },
+    {
+      key: 'autumn',
+      illustration: 'autumn',
+      sentence: '秋天到，樹葉黃了。',
+      speech: '讀吓呢句。係咩季節呀？',
+      caption: '讀一讀。這是甚麼季節？ | Read it aloud. Which season is it?',
+      answer:
+        '係秋天，啲樹葉變咗黃色。 | Autumn. The leaves have turned yellow.',
+      followUp: '之後係咩季節呀？ | Which season comes next?',
+      tip: '在「樹」字裏找找「木」。 | Look for 木, wood, inside 樹.',
+    },
+    {
+      key: 'mooncake',
+      illustration: 'interview_mid_autumn',
+      sentence: '中秋節，吃月餅。',
+      speech: '讀吓呢句。呢個節日食咩呀？',
+      caption:
+        '讀一讀。這個節日吃甚麼？ | Read it aloud. What is eaten at this festival?',
+      answer: '中秋節食月餅。 | We eat mooncakes at Mid-Autumn.',
+      followUp: '嗰晚仲會玩啲咩呀？ | What do you play with that night?',
+      tip: '三字一組，可以拍着手讀出節奏。 | Clap the rhythm: three characters at a time.',
+    },
+    {
+      key: 'hands',
+      illustration: 'clap',
+      sentence: '我有一雙小手。',
+      speech: '讀吓呢句。「一雙」即係幾多隻呀？',
+      caption:
+        '讀一讀。「一雙」是多少隻？ | Read it aloud. How many make a pair?',
+      answer: '一雙即係兩隻。 | A pair is two.',
+      followUp: '你身上仲有咩係一雙㗎？ | What else do you have a pair of?',
+      tip: '比較「手」和「毛」最後一筆的方向。 | Compare how the last strokes of 手 and 毛 turn.',
+    },
+    {
+      key: 'friends',
+      illustration: 'friend',
+      sentence: '我們是好朋友。',
+      speech: '讀吓呢句。佢哋兩個係咩關係呀？',
+      caption:
+        '讀一讀。他們是甚麼關係？ | Read it aloud. What are they to each other?',
+      answer: '佢哋係好朋友。 | They are good friends.',
+      followUp:
+        '邊個字有兩個「月」呀？ | Which character looks like two moons?',
+      tip: '把「好」拆成「女」和「子」來認。 | Split 好 into 女 and 子 to remember it.',
+    },
+    {
+      key: 'question',
+      illustration: 'sailing_boat',
+      sentence: '你看見小船嗎？',
+      speech: '讀吓呢句，再答吓佢吖。',
+      caption: '讀一讀，再回答。 | Read it aloud, then answer it.',
+      answer: '我見到，隻船仔喺海上面。 | Yes, the little boat is on the sea.',
+      followUp: '句子最尾嗰個係咩符號呀？ | What is the mark at the end?',
+      tip: '看見問號，讀出發問的語氣。 | A question mark calls for an asking voice.',
+    },
+    {
+      key: 'planting',
+      illustration: 'interview_planting',
+      sentence: '公公和我一起種花。',
+      speech: '讀吓呢句。佢哋一齊做咩呀？',
+      caption:
+        '讀一讀。他們一起做甚麼？ | Read it aloud. What are they doing together?',
+      answer: '佢哋一齊種花。 | They are planting flowers.',
+      followUp:
+        '句子一共有幾多個字呀？ | How many characters are in the sentence?',
+      tip: '「種花」的「種」讀 zung3；長句可先默讀。 | 種 is zung3 here. Read a long sentence silently first.',
+    },
+  ],
+});

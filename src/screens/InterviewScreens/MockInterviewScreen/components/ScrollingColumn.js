@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { MAXIMUM_CONTENT_WIDTH, SCREEN_MARGIN } from '../../../../config/theme';
+import { useLayout } from '../../../../hooks/useLayout';
+
+export function ScrollingColumn({ testID, children }) {
+  const { insets } = useLayout();
+  return (
+    <ScrollView
+      testID={testID}
+      contentContainerStyle={[
+        styles.column,
+        { paddingBottom: insets.bottom + 24 },
+      ]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: MAXIMUM_CONTENT_WIDTH,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    gap: 14,
+    padding: SCREEN_MARGIN,
+  },
+});
