@@ -8,10 +8,10 @@ export const ANIMALS_DECK = {
     ['dog', '小狗向我搖尾巴。', 'The dog wags its tail at me.'],
     ['fish', '魚在水裏游來游去。', 'The fish swims about in the water.'],
     ['bird', '小鳥在樹上唱歌。', 'The bird sings in the tree.'],
-    ['rabbit', '兔子的耳朵很長。', "A rabbit's ears are long."],
+    ['rabbit', '兔子的耳朵很長。', 'A rabbit’s ears are long.'],
     ['pig', '小豬在泥裏打滾。', 'The pig rolls in the mud.'],
     ['cow', '牛在山坡上吃草。', 'The cow eats grass on the hillside.'],
-    ['sheep', '綿羊的毛又白又軟。', "The sheep's wool is white and soft."],
+    ['sheep', '綿羊的毛又白又軟。', 'The sheep’s wool is white and soft.'],
     [
       'duck',
       '鴨子走路搖搖擺擺。',

@@ -14,7 +14,7 @@ export const BODY_DECK = {
     ['tongue', '舌頭知道甜和酸。', 'The tongue can tell sweet from sour.'],
     ['eyebrow', '眉毛彎彎像月亮。', 'Eyebrows curve like the moon.'],
     ['neck', '天鵝的頸很長。', 'A swan has a long neck.'],
-    ['shoulder', '我坐在爸爸的肩膀上。', "I sit on Daddy's shoulders."],
+    ['shoulder', '我坐在爸爸的肩膀上。', 'I sit on Daddy’s shoulders.'],
     ['arm', '我張開手臂學飛機。', 'I spread my arms like an aeroplane.'],
     ['hand', '我有一雙小手。', 'I have two little hands.'],
     ['finger', '五隻手指有長短。', 'Our five fingers are different lengths.'],

@@ -6,7 +6,7 @@ export const CLOTHES_DECK = {
     ['t_shirt', '我的汗衫濕透了。', 'My T-shirt is soaking wet.'],
     ['trousers', '這條長褲有兩個口袋。', 'These trousers have two pockets.'],
     ['shorts', '天氣熱，穿短褲。', 'It is hot, so wear shorts.'],
-    ['dress', '姐姐的連衣裙真漂亮。', "My sister's dress is so pretty."],
+    ['dress', '姐姐的連衣裙真漂亮。', 'My sister’s dress is so pretty.'],
     ['skirt', '妹妹穿短裙跳舞。', 'My little sister dances in her skirt.'],
     ['socks', '我的襪子不見了一隻。', 'One of my socks is missing.'],
     ['shoes', '我會自己穿鞋子。', 'I can put my shoes on by myself.'],

@@ -4,7 +4,7 @@ export const COLOURS_SHAPES_DECK = {
   illustration: 'star_shape',
   rows: [
     ['red', '利是是紅色的。', 'A lucky packet is red.'],
-    ['yellow', '小雞的毛是黃色的。', "A chick's feathers are yellow."],
+    ['yellow', '小雞的毛是黃色的。', 'A chick’s feathers are yellow.'],
     ['blue', '天空是藍色的。', 'The sky is blue.'],
     ['green', '綠色的燈亮了。', 'The green light is on.'],
     ['orange_colour', '紅加黃，變橙色。', 'Red and yellow make orange.'],
@@ -18,7 +18,7 @@ export const COLOURS_SHAPES_DECK = {
     [
       'square',
       '正方形的四邊一樣長。',
-      "A square's four sides are the same length.",
+      'A square’s four sides are the same length.',
     ],
     ['triangle', '三角形有三個角。', 'A triangle has three corners.'],
     ['rectangle', '門是長方形的。', 'A door is a rectangle.'],

@@ -25,7 +25,7 @@ export const FAMILY_DECK = {
     ['younger_sister', '妹妹今年兩歲。', 'My little sister is two this year.'],
     ['baby', '嬰兒一天天長大。', 'The baby grows bigger every day.'],
     ['grandfather', '公公在公園下棋。', 'Grandpa plays chess in the park.'],
-    ['grandmother', '婆婆煮的湯真好喝。', "Grandma's soup is delicious."],
+    ['grandmother', '婆婆煮的湯真好喝。', 'Grandma’s soup is delicious.'],
     [
       'paternal_grandfather',
       '爺爺每天看報紙。',

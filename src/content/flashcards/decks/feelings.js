@@ -23,7 +23,7 @@ export const FEELINGS_DECK = {
       '明天去旅行，真興奮！',
       'I am so excited about our trip tomorrow!',
     ],
-    ['worried', '別擔心，我來幫你。', "Don't be worried. I will help you."],
+    ['worried', '別擔心，我來幫你。', 'Don’t be worried. I will help you.'],
     ['proud', '媽媽為我感到自豪。', 'Mummy is proud of me.'],
     [
       'calm',

@@ -5,7 +5,7 @@ export const TOYS_DECK = {
   rows: [
     ['ball', '皮球滾到門外。', 'The ball rolls out of the door.'],
     ['teddy_bear', '玩具熊陪我睡覺。', 'My teddy bear comes to bed with me.'],
-    ['doll', '我幫洋娃娃換衣服。', "I change my doll's clothes."],
+    ['doll', '我幫洋娃娃換衣服。', 'I change my doll’s clothes.'],
     ['toy_car', '玩具車衝下斜坡。', 'The toy car zooms down the slope.'],
     ['blocks', '我用積木砌高樓。', 'I build a tower with blocks.'],
     ['balloon', '氣球越吹越大。', 'The balloon gets bigger and bigger.'],

@@ -27,7 +27,7 @@ export const TRANSPORT_DECK = {
       'The ambulance takes a patient to hospital.',
     ],
     ['fire_engine', '消防車趕去救火。', 'The fire engine rushes to the fire.'],
-    ['police_car', '警車的燈閃呀閃。', "The police car's lights flash."],
+    ['police_car', '警車的燈閃呀閃。', 'The police car’s lights flash.'],
     ['train', '火車穿過山洞。', 'The train goes through the tunnel.'],
     ['ship', '輪船在大海上航行。', 'The ship sails across the sea.'],
     ['rocket', '火箭飛向月球。', 'The rocket flies to the moon.'],
