@@ -190,6 +190,19 @@ test('a letter is introduced by its name, its sound and its example word', async
   );
 });
 
+test('the IPA of the example word is one tap away', async () => {
+  await renderApp({
+    routeName: ROUTES.letterPad,
+    params: { characters: ['j'] },
+  });
+
+  await pressTestId('glyph-details');
+
+  expect(
+    within(screen.getByTestId('word-panel')).getByText('/dʒuːs/'),
+  ).toBeVisible();
+});
+
 test('an ad hoc set skips locked, untaught and repeated characters', async () => {
   await openCharacters('山三花三十', 'free');
 

@@ -74,5 +74,6 @@ module.exports = [
   },
   showLetter('letter-tracing', 'g', waitForTracing),
   showLetter('letter-capital', 'W', waitForTracing),
+  showLetter('letter-word', 'q', page => tapTestId(page, 'glyph-details')),
   showLetter('letter-picker', 'litujy', openPicker),
 ];
