@@ -1,1 +1,3 @@
-export const PRACTICE_INTERACTIONS = {};
+export const PRACTICE_INTERACTIONS = {
+  chooseDrawing: () => require('./ChooseDrawing').ChooseDrawing,
+};

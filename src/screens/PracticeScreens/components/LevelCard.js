@@ -1,0 +1,120 @@
+import range from 'lodash/range';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/shared/AppText';
+import { Badge } from '../../../components/shared/Badge';
+import { Illustration } from '../../../components/shared/Illustration';
+import { RaisedButton } from '../../../components/shared/RaisedButton';
+import { StarRow } from '../../../components/shared/StarRow';
+import { LADDER_PASS_COUNT } from '../../../config/constants';
+import { COLORS, PALETTE, RADII, TONES } from '../../../config/theme';
+import { useLocalizedText } from '../../../hooks/useLocalizedText';
+
+const LOOKS = {
+  passed: { tone: TONES.green, badge: 'completed' },
+  current: {
+    tone: { face: PALETTE.yellow200, edge: COLORS.colorAccentDark },
+    badge: 'next',
+  },
+  subscription: { tone: TONES.violet, badge: 'locked' },
+  unreached: {
+    tone: { face: COLORS.mist, edge: PALETTE.blue200 },
+    tintColor: PALETTE.gray700,
+  },
+};
+
+/** One footprint for each correct answer that the next level needs. */
+function PassedSteps({ passedCount, size }) {
+  return (
+    <View testID={`passed-count-${passedCount}`} style={styles.steps}>
+      {range(LADDER_PASS_COUNT).map(index => (
+        <View
+          key={index}
+          style={[
+            styles.step,
+            index < passedCount && styles.passedStep,
+            { width: size, height: size },
+          ]}
+        >
+          <Illustration
+            id="icon_footprint"
+            size={size * 0.72}
+            tintColor={index < passedCount ? COLORS.surface : PALETTE.cream700}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The card beside a rung. `state` is a result of getLevelState. */
+export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
+  const { t } = useTranslation();
+  const { getText } = useLocalizedText();
+  const { tone, badge, tintColor } = LOOKS[state];
+  const title = getText(item.title);
+  const stateText = t(`practice.state.${state}`, {
+    passedCount,
+    total: LADDER_PASS_COUNT,
+  });
+  return (
+    <RaisedButton
+      testID={`level-${item.ladderLevel}-${state}`}
+      label={[
+        t('practice.level', { level: item.ladderLevel }),
+        title,
+        stateText,
+      ].join(', ')}
+      tone={tone}
+      radius={24 * scale}
+      style={[styles.card, { height: 88 * scale }]}
+      faceStyle={[
+        styles.face,
+        { gap: 6 * scale, paddingHorizontal: 8 * scale },
+      ]}
+      overlay={badge && <Badge kind={badge} size={32 * scale} />}
+      onPress={onPress}
+    >
+      <Illustration
+        id={item.illustration}
+        size={54 * scale}
+        tintColor={tintColor}
+      />
+      <View style={styles.details}>
+        <AppText
+          isBold
+          size={16 * scale}
+          color={
+            state === 'unreached' ? COLORS.textSecondary : COLORS.textPrimary
+          }
+          numberOfLines={2}
+        >
+          {title}
+        </AppText>
+        {state === 'current' && (
+          <PassedSteps passedCount={passedCount} size={20 * scale} />
+        )}
+        {state === 'passed' && stars > 0 && (
+          <StarRow stars={stars} size={20 * scale} />
+        )}
+        {state === 'subscription' && (
+          <AppText size={13 * scale}>{stateText}</AppText>
+        )}
+      </View>
+    </RaisedButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1 },
+  face: { flexDirection: 'row' },
+  details: { flex: 1, alignItems: 'flex-start', gap: 3 },
+  steps: { flexDirection: 'row', gap: 2 },
+  step: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+  },
+  passedStep: { backgroundColor: COLORS.colorAction },
+});

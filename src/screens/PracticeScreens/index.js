@@ -1,0 +1,2 @@
+export { LadderScreen } from './LadderScreen';
+export { RoomScreen } from './RoomScreen';
