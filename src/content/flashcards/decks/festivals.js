@@ -32,7 +32,7 @@ export const FESTIVALS_DECK = {
     [
       'tong_yuen',
       '冬至一家人吃湯圓。',
-      'Our family eats tong yuen at the winter solstice.',
+      'We eat sweet dumplings at the winter solstice.',
     ],
     [
       'christmas_tree',

@@ -14,8 +14,16 @@ export const FOOD_DECK = {
     ['ice_cream', '雪糕快要融化了。', 'The ice cream is about to melt.'],
     ['sandwich', '我們帶三文治去野餐。', 'We take sandwiches on our picnic.'],
     ['egg_tart', '熱蛋撻香噴噴。', 'A hot egg tart smells lovely.'],
-    ['har_gow', '蝦餃裏有一隻大蝦。', 'There is a big prawn in the dumpling.'],
-    ['siu_mai', '一籠燒賣有四粒。', 'There are four siu mai in a steamer.'],
+    [
+      'har_gow',
+      '蝦餃裏有一隻大蝦。',
+      'This prawn dumpling has a big prawn inside.',
+    ],
+    [
+      'siu_mai',
+      '一籠燒賣有四粒。',
+      'There are four pork dumplings in a steamer.',
+    ],
     ['char_siu_bao', '叉燒包張開口笑。', 'The pork bun has a big smile.'],
     ['carrot', '小兔拔胡蘿蔔。', 'The rabbit pulls up a carrot.'],
     ['tomato', '媽媽做番茄炒蛋。', 'Mummy cooks tomato and eggs.'],

@@ -31,7 +31,7 @@ export const HOME_DECK = {
     ['chopsticks', '我在學用筷子。', 'I am learning to use chopsticks.'],
     ['toothbrush', '我的牙刷是藍色的。', 'My toothbrush is blue.'],
     ['towel', '我用毛巾擦乾手。', 'I dry my hands on the towel.'],
-    ['electric_fan', '風扇吹來涼風。', 'The fan blows cool air.'],
+    ['electric_fan', '風扇吹來涼風。', 'The electric fan blows cool air.'],
     ['key', '媽媽用鑰匙開門。', 'Mummy opens the door with a key.'],
   ],
 };

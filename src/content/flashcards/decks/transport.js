@@ -7,7 +7,7 @@ export const TRANSPORT_DECK = {
     ['bus', '我愛坐巴士的上層。', 'I love the top deck of the bus.'],
     ['minibus', '坐小巴要扣安全帶。', 'Wear your seat belt on the minibus.'],
     ['taxi', '紅色的士來了。', 'Here comes a red taxi.'],
-    ['mtr_train', '我們坐港鐵去旺角。', 'We take the MTR to Mong Kok.'],
+    ['mtr_train', '我們坐港鐵去旺角。', 'We take the MTR train to Mong Kok.'],
     ['ferry', '渡輪開往中環。', 'The ferry sails to Central.'],
     ['peak_tram', '山頂纜車爬上山。', 'The Peak Tram climbs the hill.'],
     [
