@@ -1,1 +1,3 @@
-export const logicGames = {};
+export const logicGames = {
+  roadMap: 'Road map',
+};

@@ -1,1 +1,1 @@
-export const mathsGames = {};
+export const mathsGames = { buildingSite: 'Building site' };

@@ -1,1 +1,3 @@
-export const logicGames = {};
+export const logicGames = {
+  roadMap: '道路地圖',
+};

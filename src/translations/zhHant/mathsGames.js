@@ -1,1 +1,1 @@
-export const mathsGames = {};
+export const mathsGames = { buildingSite: '建築工地' };

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { useFadeStyle } from './motion';
+import { useStage } from './StageContext';
+import { StageImage } from './StageImage';
+import { StageView } from './StageView';
+
+const HOP_COUNT = 3;
+const FADE_DURATION_MS = 120;
+
+/**
+ * The illustration `id` on `frame`. When `isCheering` turns true, it changes
+ * to `cheeringId` and hops `hopHeight` units.
+ */
+export function CheeringImage({
+  id,
+  cheeringId = id,
+  frame,
+  isCheering,
+  hopHeight = 8,
+}) {
+  const { scale } = useStage();
+  const hop = useSharedValue(0);
+  const restingStyle = useFadeStyle(isCheering ? 0 : 1, FADE_DURATION_MS);
+  const cheeringStyle = useFadeStyle(isCheering ? 1 : 0, FADE_DURATION_MS);
+  const hopStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: -hopHeight * scale * hop.get() }],
+  }));
+
+  useEffect(() => {
+    if (isCheering) {
+      hop.set(
+        withRepeat(withTiming(1, { duration: 200 }), 2 * HOP_COUNT, true),
+      );
+    }
+  }, [isCheering, hop]);
+
+  const innerFrame = { ...frame, x: 0, y: 0 };
+  return (
+    <StageView frame={frame} style={[styles.image, hopStyle]}>
+      <StageImage id={id} frame={innerFrame} style={restingStyle} />
+      <StageImage id={cheeringId} frame={innerFrame} style={cheeringStyle} />
+    </StageView>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { pointerEvents: 'none' },
+});
