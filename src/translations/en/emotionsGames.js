@@ -1,1 +1,1 @@
-export const emotionsGames = {};
+export const emotionsGames = { breathe: 'Hold the flower and breathe slowly' };

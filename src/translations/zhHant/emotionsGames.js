@@ -1,1 +1,1 @@
-export const emotionsGames = {};
+export const emotionsGames = { breathe: '按住花朵，慢慢深呼吸' };

@@ -1,1 +1,5 @@
-export const EMOTIONS_INTERACTIONS = {};
+export const EMOTIONS_INTERACTIONS = {
+  buildFace: () => require('./BuildFace').BuildFace,
+  chooseSocialResponse: () =>
+    require('./ChooseSocialResponse').ChooseSocialResponse,
+};

@@ -1,1 +1,6 @@
-export const READING_INTERACTIONS = {};
+export const READING_INTERACTIONS = {
+  connectPairs: () => require('./ConnectPairs').ConnectPairs,
+  findNamedObjects: () => require('./FindNamedObjects').FindNamedObjects,
+  orderItems: () => require('./OrderItems').OrderItems,
+  tapSyllables: () => require('./TapSyllables').TapSyllables,
+};

@@ -1,0 +1,20 @@
+import pickBy from 'lodash/pickBy';
+import { createCantoneseClip } from '../../clips';
+
+const READINGS = {
+  樂樂: 'lok6 lok6',
+  畫畫: 'waak6 waa2',
+  幅畫: 'fuk1 waa2',
+  畫花: 'waak6 faa1',
+  啤啤熊: 'be1 be1 hung2',
+  行雷: 'haang4 leoi4',
+  行山: 'haang4 saan1',
+};
+
+/** Returns the clip of `text`, with the readings of the names and polyphones in it. */
+export function createStoryClip(text) {
+  return createCantoneseClip(
+    text,
+    pickBy(READINGS, (_, word) => text.includes(word)),
+  );
+}
