@@ -3,5 +3,5 @@ export function createDay2Questions() {
   return [];
 }
 
-/** The Day 2 items of the stories that have questions, each made with createDay2Item. */
+/** One `createDay2Item(story, createDay2Questions)` of storyItems.js for each story that has questions. */
 export const DAY_2_ITEMS = [];

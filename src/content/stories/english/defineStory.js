@@ -1,9 +1,23 @@
 import { createCantoneseClip, createEnglishClip } from '../../clips';
 import { parseGraphemes } from '../../vocabulary/defineWords';
 
+const SENTENCE_END_PATTERN = /[.!?]”?$/;
+
 /** Splits `text` into its printed words, each with its punctuation. */
 export function splitTokens(text) {
   return text.split(' ');
+}
+
+/** Splits `text` into sentences, each a list of `{ token, index }`, with `index` counted over the whole text. */
+export function splitSentences(text) {
+  const sentences = [[]];
+  splitTokens(text).forEach((token, index) => {
+    sentences.at(-1).push({ token, index });
+    if (SENTENCE_END_PATTERN.test(token)) {
+      sentences.push([]);
+    }
+  });
+  return sentences.filter(sentence => sentence.length > 0);
 }
 
 /**

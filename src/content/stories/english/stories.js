@@ -57,7 +57,7 @@ export const ENGLISH_STORIES = [
     number: 2,
     title: { zhHant: '襪子不見了', en: 'The Lost Sock' },
     artworkPrefix: 'story_sock',
-    coverPageNumber: 3,
+    coverPageNumber: 2,
     focusSound: 'e',
     spellings: 'o:ɒ h:h b:b k:k ck:k e:e r:r gg:g',
     trickyWords: ['has', 'I'],
@@ -101,7 +101,7 @@ export const ENGLISH_STORIES = [
         zhHant: '嘴巴半開，像在微笑。',
         en: 'Open halfway, with a small smile.',
       },
-      mouthSpeech: '個口開一半，微微笑，跟我讀。',
+      mouthSpeech: '個口開一半，笑笑口，跟我讀。',
       action: {
         zhHant: '雙手輕輕把雞蛋打開。',
         en: 'Crack an egg open with both hands.',
@@ -238,7 +238,7 @@ export const ENGLISH_STORIES = [
         zhHant: '上排牙齒輕碰下脣，發出震動。',
         en: 'Rest your top teeth on your lip and buzz.',
       },
-      mouthSpeech: '上面排牙輕輕掂住下脣，震吓震吓，跟我讀。',
+      mouthSpeech: '上面排牙輕輕咬住下脣，震吓震吓，跟我讀。',
       action: {
         zhHant: '握着方向盤，駕駛小貨車。',
         en: 'Hold the wheel and drive a van.',
@@ -379,7 +379,7 @@ export const ENGLISH_STORIES = [
         zhHant: '嘴角拉開，把聲音拉長。',
         en: 'Smile wide and make it long.',
       },
-      mouthSpeech: '笑到見牙，拉長把聲，跟我讀。',
+      mouthSpeech: '笑到見牙，拉長個音，跟我讀。',
       action: {
         zhHant: '雙手向兩邊拉開，越拉越長。',
         en: 'Stretch your hands wide apart.',

@@ -48,7 +48,10 @@ export function LessonCard({
   const buttonSize = (isCompact ? TOUCH_TARGETS.child : 80) * uiScale;
   useSpeechOnFocus(clips);
   return (
-    <View testID={testID} style={[styles.area, { gap: isCompact ? 10 : 24 }]}>
+    <View
+      testID={testID}
+      style={[styles.area, isCompact && styles.compactArea]}
+    >
       <Animated.View entering={FadeIn} style={[styles.card, cardSize]}>
         <AppText
           role="heading"
@@ -82,8 +85,10 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    gap: 24,
     paddingVertical: 10,
   },
+  compactArea: { gap: 10 },
   card: {
     ...SHADOW,
     flex: 1,

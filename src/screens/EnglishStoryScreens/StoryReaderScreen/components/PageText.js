@@ -6,7 +6,10 @@ import { RaisedButton } from '../../../../components/shared/RaisedButton';
 import { FONTS } from '../../../../config/fonts';
 import { MAXIMUM_CONTENT_WIDTH, TONES } from '../../../../config/theme';
 import { findEnglishWord } from '../../../../content/phonics';
-import { splitTokens } from '../../../../content/stories/english/defineStory';
+import {
+  splitSentences,
+  splitTokens,
+} from '../../../../content/stories/english/defineStory';
 import { useAudio } from '../../../../hooks/useAudio';
 import { useLayout } from '../../../../hooks/useLayout';
 import { TranslationCard } from './TranslationCard';
@@ -30,6 +33,30 @@ export function PageText({ page }) {
     speakClips(findEnglishWord(tokens[index]).englishAudio);
   };
 
+  const renderToken = ({ token, index }) => (
+    <RaisedButton
+      key={index}
+      testID={`story-word-${index}`}
+      label={token}
+      aria-selected={index === selectedIndex}
+      tone={index === selectedIndex ? TONES.accent : TONES.surface}
+      radius={tileSize * 0.34}
+      faceStyle={{
+        height: tileSize,
+        minWidth: tileSize,
+        paddingHorizontal: tileSize * 0.18,
+      }}
+      onPress={() => selectToken(index)}
+    >
+      <AppText
+        fontFamily={FONTS.taughtLatinBold}
+        size={isCompact ? 20 : 26 * uiScale}
+      >
+        {token}
+      </AppText>
+    </RaisedButton>
+  );
+
   return (
     <View style={[styles.page, isCompact && styles.compactPage]}>
       <View
@@ -38,28 +65,10 @@ export function PageText({ page }) {
           !isCompact && { minHeight: TOKENS_HEIGHT * uiScale },
         ]}
       >
-        {tokens.map((token, index) => (
-          <RaisedButton
-            key={index}
-            testID={`story-word-${index}`}
-            label={token}
-            aria-selected={index === selectedIndex}
-            tone={index === selectedIndex ? TONES.accent : TONES.surface}
-            radius={tileSize * 0.34}
-            faceStyle={{
-              height: tileSize,
-              minWidth: tileSize,
-              paddingHorizontal: tileSize * 0.18,
-            }}
-            onPress={() => selectToken(index)}
-          >
-            <AppText
-              fontFamily={FONTS.taughtLatinBold}
-              size={isCompact ? 20 : 26 * uiScale}
-            >
-              {token}
-            </AppText>
-          </RaisedButton>
+        {splitSentences(page.text).map(sentence => (
+          <View key={sentence[0].index} style={styles.tokens}>
+            {sentence.map(renderToken)}
+          </View>
         ))}
       </View>
       <View style={!isCompact && { minHeight: DETAIL_HEIGHT * uiScale }}>
@@ -86,6 +95,7 @@ const styles = StyleSheet.create({
   // A short phone has no height to reserve. The panel grows upwards, so the words stay under the finger.
   compactPage: { flexDirection: 'column-reverse', paddingBottom: 0 },
   tokens: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',

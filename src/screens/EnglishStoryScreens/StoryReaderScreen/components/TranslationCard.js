@@ -12,8 +12,8 @@ export function TranslationCard({ translation }) {
   const text = (
     <AppText
       testID="story-translation"
-      size={isCompact ? 15 : 19 * uiScale}
-      align="center"
+      size={isCompact ? 15 : 17 * uiScale}
+      align={isCompact ? 'center' : 'left'}
       style={styles.text}
     >
       {translation}
