@@ -1,1 +1,5 @@
-export const timeAndMoneyGames = {};
+export const timeAndMoneyGames = {
+  pullLever: 'Pull the lever',
+  clock: 'Clock hands',
+  wheel: 'Time wheel',
+};

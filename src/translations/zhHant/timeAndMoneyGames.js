@@ -1,1 +1,5 @@
-export const timeAndMoneyGames = {};
+export const timeAndMoneyGames = {
+  pullLever: '拉手掣',
+  clock: '時鐘的指針',
+  wheel: '時間摩天輪',
+};
