@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
+import { createCenteredFrame } from '../../../../utils/frames';
+import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
+import { useStage } from '../../../stage/StageContext';
+import { StageImage } from '../../../stage/StageImage';
+import { StageTouchArea } from '../../../stage/StageTouchArea';
+
+/** The knob's centre at rest and when fully pulled. */
+export const LEVER_POINTS = [
+  { x: 281, y: 98 },
+  { x: 281, y: 190 },
+];
+const KNOB_FRAME = createCenteredFrame(LEVER_POINTS[0], 66);
+const TOUCH_FRAME = { x: 247, y: 62, width: 70, height: 152 };
+const TRAVEL = LEVER_POINTS[1].y - LEVER_POINTS[0].y;
+
+/** A lever that follows the finger down. On release, a tap included, it completes its stroke and calls `onPull`. */
+export function Lever({ onPull }) {
+  const { t } = useTranslation();
+  const { scale } = useStage();
+  const offset = useSharedValue(0);
+  const handlePull = useLatestCallback(onPull);
+
+  const followFinger = ({ y }) => {
+    'worklet';
+    offset.set(clamp(y - LEVER_POINTS[0].y, 0, TRAVEL));
+  };
+  const releaseLever = () => {
+    'worklet';
+    offset.set(
+      withSequence(
+        withTiming(TRAVEL, { duration: 140 }),
+        withSpring(0, { duration: 500, dampingRatio: 0.6 }),
+      ),
+    );
+    scheduleOnRN(handlePull);
+  };
+  const knobStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() * scale }],
+  }));
+
+  return (
+    <>
+      <StageImage id="lever_knob" frame={KNOB_FRAME} style={knobStyle} />
+      <StageTouchArea
+        {...getButtonAccessibilityProps(
+          t('timeAndMoneyGames.pullLever'),
+          handlePull,
+        )}
+        testID="lever"
+        frame={TOUCH_FRAME}
+        onTouchMove={followFinger}
+        onTouchEnd={releaseLever}
+      />
+    </>
+  );
+}
