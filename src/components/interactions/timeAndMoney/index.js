@@ -1,1 +1,6 @@
-export const TIME_AND_MONEY_INTERACTIONS = {};
+export const TIME_AND_MONEY_INTERACTIONS = {
+  exchangeCoins: () => require('./ExchangeCoins').ExchangeCoins,
+  payCoins: () => require('./PayCoins').PayCoins,
+  selectTimePeriod: () => require('./SelectTimePeriod').SelectTimePeriod,
+  setClock: () => require('./SetClock').SetClock,
+};
