@@ -7,7 +7,7 @@ import { App } from '../src/App';
 import { AUDIO_MANIFEST } from '../src/assets/audioManifest';
 import { createAudioService } from '../src/services/AudioService/createAudioService';
 import { createSeededRandom } from '../src/utils/random';
-import { storeSample } from './samples';
+import { hasSubscription, storeSample } from './samples';
 import { createNavigationState } from './samples/createNavigationState';
 import { createBillingStandIns } from './standIns/billingStandIns';
 import { createMemoryStorage } from './standIns/createMemoryStorage';
@@ -29,12 +29,16 @@ async function startPreview() {
     random: query.seed ? createSeededRandom(query.seed) : Math.random,
     GradientView: PreviewGradient,
     MediaView: PreviewMedia,
-    ...createBillingStandIns(query),
     ...createDocumentStandIns(query),
   };
-  if (query.sample) {
-    await storeSample(services, query);
-  }
+  const sampleState = query.sample && (await storeSample(services, query));
+  Object.assign(
+    services,
+    createBillingStandIns({
+      outcome: query.billing,
+      isOwned: sampleState && hasSubscription(sampleState),
+    }),
+  );
   Object.assign(services.storage, STORAGE_FAULTS[query.storage]);
 
   const initialNavigationState = createNavigationState(

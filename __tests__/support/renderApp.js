@@ -1,13 +1,13 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
-import { loadStore, storeSample } from '../../dev/samples';
+import { hasSubscription, loadStore, storeSample } from '../../dev/samples';
 import { createNavigationState } from '../../dev/samples/createNavigationState';
+import { createBillingStandIns } from '../../dev/standIns/billingStandIns';
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
 import { App } from '../../src/App';
 import { AUDIO_MANIFEST } from '../../src/assets/audioManifest';
 import { createAudioService } from '../../src/services/AudioService/createAudioService';
 import { createSeededRandom } from '../../src/utils/random';
-import { createBillingStandIns } from './billingStandIns';
 import { createDocumentStandIns } from './documentStandIns';
 
 const STORAGE_FLUSH_MS = 100;
@@ -37,7 +37,7 @@ export function createTestServices(overrides) {
     GradientView: View,
     MediaView: View,
     spokenKeys: [],
-    ...createBillingStandIns(),
+    ...createBillingStandIns({}),
     ...createDocumentStandIns(),
     ...overrides,
   };
@@ -72,12 +72,26 @@ export async function renderApp({
   language = 'en',
   classLevel,
   actions,
+  billingOutcome,
   routeName,
   params,
   services: overrides,
 } = {}) {
   const services = createTestServices(overrides);
-  await storeSample(services, { sample, classLevel, language, actions });
+  const state = await storeSample(services, {
+    sample,
+    classLevel,
+    language,
+    actions,
+  });
+  Object.assign(
+    services,
+    createBillingStandIns({
+      outcome: billingOutcome,
+      isOwned: hasSubscription(state),
+    }),
+    overrides,
+  );
   await launchApp(services, { routeName, params });
   return services;
 }

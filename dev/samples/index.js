@@ -1,3 +1,4 @@
+import { isEntitlementValid } from '../../src/domain/entitlement';
 import { createAppStore } from '../../src/state/createAppStore';
 import { setLanguage } from '../../src/state/settingsSlice';
 import { ART_TOYS_SAMPLES } from './artToysSamples';
@@ -35,7 +36,10 @@ export function loadStore(services) {
   });
 }
 
-/** Writes the state of `sample`, and then of `actions`, to `services.storage` through the app's own store. */
+/**
+ * Writes the state of `sample`, and then of `actions`, to `services.storage`
+ * through the app's own store. Returns that state.
+ */
 export async function storeSample(
   services,
   { sample, classLevel = 'K2', language, actions = [] },
@@ -56,4 +60,10 @@ export async function storeSample(
   }
   await persistor.flush();
   persistor.pause();
+  return store.getState();
+}
+
+/** Returns whether the fake store's account should own the subscription that `state` has cached. */
+export function hasSubscription(state) {
+  return isEntitlementValid(state.entitlement, Date.now());
 }

@@ -1,21 +1,29 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { NativeModules } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import Video from 'react-native-video';
 import { AUDIO_MANIFEST } from '../assets/audioManifest';
 import { createAudioService } from './AudioService/createAudioService';
-import { createBillingServices } from './BillingService';
+import { createStoreBilling } from './BillingService/createStoreBilling';
+import { createConnectivityService } from './ConnectivityService/createConnectivityService';
 import { createDocumentServices } from './DocumentService';
 
 /** Creates everything through which the app reaches the phone. */
 export function createServices() {
+  const storage = createAsyncStorage('dino-steps');
   return {
     audio: createAudioService(AUDIO_MANIFEST),
-    storage: createAsyncStorage('dino-steps'),
+    billing: createStoreBilling({
+      nativeModule: NativeModules.DinoBilling,
+      storage,
+      getTime: Date.now,
+    }),
+    connectivity: createConnectivityService(),
+    storage,
     getTime: Date.now,
     random: Math.random,
     GradientView: LinearGradient,
     MediaView: Video,
-    ...createBillingServices(),
     ...createDocumentServices(),
   };
 }

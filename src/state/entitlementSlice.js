@@ -10,8 +10,12 @@ const entitlementSlice = createSlice({
   },
   reducers: {
     setEntitlement: (_state, { payload: entitlement }) => entitlement,
+    // The product id stays, so that the sheet can say that the subscription ended.
+    clearEntitlement(state, { payload: checkedAt }) {
+      Object.assign(state, { active: false, checkedAt });
+    },
   },
 });
 
-export const { setEntitlement } = entitlementSlice.actions;
+export const { clearEntitlement, setEntitlement } = entitlementSlice.actions;
 export const entitlementReducer = entitlementSlice.reducer;
