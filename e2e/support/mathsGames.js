@@ -15,6 +15,7 @@ const {
   getCenter,
   locateVisible,
   tapTestId,
+  waitForTestId,
 } = require('./gestures');
 const {
   getStageConverter,
@@ -137,6 +138,18 @@ const composeShapes = {
     await placeShapes(page, question);
     await tapTestId(page, 'confirm');
   },
+  async solveByTapping(page, { scene }) {
+    const convertPoint = await getStageConverter(page);
+    const { toStagePoint } = layOutBoard(scene);
+    for (const { id, shapeId } of scene.pieces) {
+      const slot = scene.slots.find(other => other.shapeId === shapeId);
+      const { x, y } = convertPoint(toStagePoint(getPositionCenter(slot)));
+      await tapTestId(page, `piece-${id}`);
+      await waitForTestId(page, 'zone-board');
+      await page.touchscreen.tap(x, y);
+    }
+    await tapTestId(page, 'confirm');
+  },
   async miss(page, { scene }) {
     for (const { id } of scene.pieces) {
       await dragShape(page, id, { x: id % 2 ? 20 : 300, y: 20 });
@@ -149,7 +162,6 @@ module.exports = {
   balanceScale,
   compareWeights,
   composeShapes,
-  dealTreats,
   distributeItems,
   placeShapes,
 };

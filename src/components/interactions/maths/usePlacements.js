@@ -8,8 +8,8 @@ import { useDragAndDrop } from '../../stage/useDragAndDrop';
  * in the order made. `onAdd(zoneId, pieceCount)` runs when a zone gains a piece.
  *
  * A tap on a zone with no piece selected adds the first unplaced id of
- * `supplyIds`, if any. A placed piece may be too small to tap accurately, so a
- * tap on it counts as a tap on its zone.
+ * `supplyIds`, also when the tap lands on a piece in that zone. If `supplyIds`
+ * is empty, a tap on a placed piece removes it.
  */
 export function usePlacements({
   zones,
@@ -55,9 +55,17 @@ export function usePlacements({
   const getPieceProps = piece => {
     const pieceProps = dragAndDrop.getPieceProps(piece);
     const zone = zones.find(({ id }) => id === getZoneId(piece.id));
-    return zone
-      ? { ...pieceProps, onPress: getZoneProps(zone).onPress }
-      : pieceProps;
+    if (!zone) {
+      return pieceProps;
+    }
+    const isRemovable =
+      supplyIds.length === 0 && dragAndDrop.selectedId === null;
+    return {
+      ...pieceProps,
+      onPress: isRemovable
+        ? () => placePiece(piece.id, null)
+        : getZoneProps(zone).onPress,
+    };
   };
 
   return {

@@ -46,7 +46,7 @@ const TASKS = {
     }),
   },
   grow: {
-    prompt: { zhHant: '每行越來越長，欠了哪些燈籠？', en: 'Each row grows. Which lanterns are missing?' },
+    prompt: { zhHant: '一行比一行長，欠了甚麼？', en: 'Each row grows. Which lanterns are missing?' },
     promptAudio: createCantoneseClip('啲燈籠一行比一行多，空位應該掛邊個呢？', { 行: 'hong4' }),
     learningItem: defineSkill({
       id: 'continue-growing-patterns',

@@ -51,7 +51,7 @@ const TASKS = {
     }),
   },
   plan: {
-    prompt: { zhHant: '排好箭嘴，帶機械人去送禮物。', en: 'Line up the arrows to deliver the present.' },
+    prompt: { zhHant: '排好箭嘴，把禮物送到。', en: 'Line up the arrows to deliver the present.' },
     promptAudio: createCantoneseClip('一個箭嘴行一格。排好啲箭嘴，再撳綠色掣出發。', { 行: 'haang4' }),
     learningItem: defineSkill({
       id: 'plan-steps',
@@ -60,7 +60,7 @@ const TASKS = {
     }),
   },
   repair: {
-    prompt: { zhHant: '有箭嘴錯了，點一點把它改正。', en: 'Something is wrong. Tap arrows to fix the route.' },
+    prompt: { zhHant: '找出錯的箭嘴，改正它。', en: 'Something is wrong. Tap arrows to fix the route.' },
     promptAudio: createCantoneseClip('有箭嘴指錯咗方向。撳吓佢改返啱，再撳綠色掣出發。'),
     learningItem: defineSkill({
       id: 'find-and-fix-a-step',

@@ -32,8 +32,8 @@ const TASKS = {
     }),
   },
   choose: {
-    prompt: { zhHant: '避開修路的地方，帶小巴回家。', en: 'Drive home. Keep away from the roadworks.' },
-    promptAudio: createCantoneseClip('有啲路整緊，唔過得。睇清楚，帶小巴返屋企啦。'),
+    prompt: { zhHant: '避開雪糕筒，帶小巴回家。', en: 'Drive home. Keep away from the cones.' },
+    promptAudio: createCantoneseClip('有雪糕筒嘅路唔過得。睇清楚，帶小巴返屋企啦。'),
     learningItem: defineSkill({
       id: 'choose-a-route',
       name: { zhHant: '先看清楚再選路', en: 'Looking ahead to choose a route' },
@@ -41,7 +41,7 @@ const TASKS = {
     }),
   },
   collect: {
-    prompt: { zhHant: '按數字次序接乘客，再回家。', en: 'Pick up the passengers in order, then go home.' },
+    prompt: { zhHant: '按次序接乘客，再回家。', en: 'Pick up the passengers in order, then go home.' },
     promptAudio: createCantoneseClip('由一號開始，順住次序接晒啲乘客，再返屋企。'),
     learningItem: defineSkill({
       id: 'plan-stops-in-order',

@@ -135,11 +135,11 @@ function createOrangeQuestions({ classLevel, stage }) {
         key: [...goods.map(({ id }) => id), total, startCount].join('-'),
         prompt: startCount
           ? {
-              zhHant: '加減橙，令兩邊一樣重。',
+              zhHant: '加或減橙，令兩邊一樣重。',
               en: 'Add or take away oranges to balance it.',
             }
           : {
-              zhHant: '放多少個橙，兩邊才一樣重？',
+              zhHant: '放上橙，令兩邊一樣重。',
               en: 'How many oranges will balance it?',
             },
         promptAudio: createCantoneseClip(
@@ -180,7 +180,7 @@ function createWeightQuestions({ stage }) {
       return {
         key: `${weights.join('.')}-${offeredWeights.join('.')}`,
         prompt: {
-          zhHant: '哪些砝碼合起來，兩邊一樣重？',
+          zhHant: '選砝碼，令兩邊一樣重。',
           en: 'Which weights together will balance it?',
         },
         promptAudio: createCantoneseClip(

@@ -81,16 +81,12 @@ const TANGRAM_STAGES = [
 const SPARE_SHAPE_IDS = ['roof', 'spire', 'dome', 'globe', 'mansard', 'ramp'];
 
 function createSlots(skyline) {
-  const buildings = skyline
-    .split('|')
-    .map(building =>
-      building
-        .split(' ')
-        .map(shapeId => ({
-          shapeId,
-          ...measurePolygon(SHAPES[shapeId].points),
-        })),
-    );
+  const buildings = skyline.split('|').map(building =>
+    building.split(' ').map(shapeId => ({
+      shapeId,
+      ...measurePolygon(SHAPES[shapeId].points),
+    })),
+  );
   const sumHeights = parts => sum(parts.map(part => part.height));
   const widths = buildings.map(parts => max(parts.map(part => part.width)));
   const height = max(buildings.map(sumHeights));
@@ -139,11 +135,11 @@ function createSkylineQuestions({ classLevel, stage, random }) {
       key: skyline.replace(/ /g, '.').replace(/\|/g, '-'),
       prompt: canTurn
         ? {
-            zhHant: '點一點轉動圖形，砌好高樓。',
+            zhHant: '轉一轉圖形，砌好高樓。',
             en: 'Tap a shape to turn it. Build the towers.',
           }
         : {
-            zhHant: '把圖形放進虛線，砌好高樓。',
+            zhHant: '把圖形放進虛線框裏。',
             en: 'Fit the shapes into the outlines.',
           },
       promptAudio: createCantoneseClip(

@@ -42,7 +42,8 @@ const SKILLS = {
 /*
  * Each task builder returns `solutions`, every accepted list of counts by
  * plate, and `treatCount`, the number of treats in the tin. `guestCards` holds
- * each guest's `dotCount` or `boxedCount`, where the task shows one.
+ * each guest's `dotCount` or `boxedCount`, where the task shows one, and
+ * `shownTotal` is the number that the guests' treats must add up to.
  */
 
 function createOneEachTask([guestCount, treatCount], treat) {
@@ -50,7 +51,7 @@ function createOneEachTask([guestCount, treatCount], treat) {
     solutions: [Array(guestCount).fill(1)],
     treatCount,
     caption: [
-      `每人分一個${treat.chinese}。`,
+      `請給每人分一個${treat.chinese}。`,
       `Give everyone one ${treat.english}.`,
     ],
     speech: `每人分一個${treat.spoken}，分好就撳綠色掣啦。`,
@@ -65,7 +66,7 @@ function createDotCardTask(dotCounts, treat) {
     treatCount: TIN_CAPACITY,
     guestCards: dotCounts.map(dotCount => ({ dotCount })),
     caption: [
-      `有多少點，就分多少個${treat.chinese}。`,
+      `看看點數卡，分${treat.chinese}。`,
       `Give one ${treat.english} for each dot.`,
     ],
     speech: `有幾多粒點，就分幾多個${treat.spoken}俾佢。`,
@@ -95,9 +96,10 @@ function createFreeSplitTask([total]) {
   const quantity = formatQuantity(total);
   return {
     solutions: range(1, total).map(count => [count, total - count]),
+    shownTotal: total,
     treatCount: TIN_CAPACITY,
     caption: [
-      `兩人都要有，合起來是${quantity}個。`,
+      `分給兩個人，一共要${quantity}個。`,
       `Give some to each, to make ${total} altogether.`,
     ],
     speech: `兩個人都要有，加埋要${quantity}個。你想點分都得。`,
@@ -116,8 +118,9 @@ function createMissingPartTask([total, boxedCount]) {
     solutions: [[0, total - boxedCount]],
     treatCount: TIN_CAPACITY,
     guestCards: [{ boxedCount }, {}],
+    shownTotal: total,
     caption: [
-      `盒裏有${boxed}個，合起來要${quantity}個。`,
+      `盒裏有${boxed}個，請湊成${quantity}個。`,
       `${boxedCount} in the gift box. Make ${total} altogether.`,
     ],
     speech: `禮盒入面有${boxed}個。隻碟要放幾多個，加埋先至係${quantity}個呢？`,
@@ -137,7 +140,7 @@ function createDifferenceTask([total, difference]) {
     ],
     treatCount: total,
     caption: [
-      `分完${quantity}個，其中一人要多${extra}個。`,
+      `分完${quantity}個，一人要多${extra}個。`,
       `Share all ${total}. One person gets ${difference} more.`,
     ],
     speech: `分晒${quantity}個，一個人要比另一個人多${extra}個。`,
@@ -192,6 +195,7 @@ function createQuestions({ classLevel, stage, random }) {
       scene: {
         treat: createWordChoice(treat.id),
         treatCount: task.treatCount,
+        shownTotal: task.shownTotal,
         guests: guestIds.map((id, guestIndex) => ({
           ...createWordChoice(id),
           illustration: `guest_${id}`,

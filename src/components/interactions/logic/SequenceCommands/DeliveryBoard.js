@@ -66,7 +66,7 @@ export function DeliveryBoard({
     if (markedCells.includes(cell)) {
       return PALETTE.yellow200;
     }
-    return (column + row) % 2 ? PALETTE.blue200 : COLORS.mist;
+    return (column + row) % 2 ? PALETTE.blue200 : COLORS.primarySurface;
   };
   // On arrival, the robot and the recipient stand side by side.
   const arrivalShift = robotCell === board.goal ? 0.32 : 0;

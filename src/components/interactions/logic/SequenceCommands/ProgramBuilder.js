@@ -5,7 +5,11 @@ import {
   getValidPrefix,
 } from '../../../../domain/robotProgram';
 import { useAudio } from '../../../../hooks/useAudio';
-import { getFrameCenter, layOutGrid } from '../../../../utils/frames';
+import {
+  createCenteredFrame,
+  getFrameCenter,
+  layOutGrid,
+} from '../../../../utils/frames';
 import { Illustration } from '../../../shared/Illustration';
 import { ChoiceCard } from '../../../stage/ChoiceCard';
 import { GuideHand } from '../../../stage/GuideHand';
@@ -13,7 +17,7 @@ import { StageUndoButton } from '../../../stage/StageUndoButton';
 import { StageView } from '../../../stage/StageView';
 
 const UNDO_CENTER = { x: 34, y: 270 };
-const STRIP_FRAME = { x: 70, y: 240, width: 180, height: 58 };
+const STRIP_PADDING = 5;
 const SLOT_AREA = { x: 74, y: 245, width: 172, height: 48 };
 const ARROW_AREA = { x: 8, y: 309, width: 304, height: 70 };
 export const BUILDER_RUN_CENTER = { x: 286, y: 270 };
@@ -36,6 +40,11 @@ export function ProgramBuilder({
     gap: 2,
     maximumWidth: 48,
   });
+  const stripFrame = createCenteredFrame(
+    getFrameCenter(SLOT_AREA),
+    SLOT_AREA.width - 2 * (slotFrames[0].x - SLOT_AREA.x - STRIP_PADDING),
+    SLOT_AREA.height + 2 * STRIP_PADDING,
+  );
   const arrowFrames = layOutGrid({
     area: ARROW_AREA,
     count: choices.length,
@@ -69,7 +78,7 @@ export function ProgramBuilder({
 
   return (
     <>
-      <StageView frame={STRIP_FRAME} style={styles.strip} />
+      <StageView frame={stripFrame} style={styles.strip} />
       {slotFrames.map((frame, index) => (
         <StageView
           key={index}
@@ -106,7 +115,7 @@ export function ProgramBuilder({
 
 const styles = StyleSheet.create({
   strip: {
-    borderRadius: RADII.parentCard,
+    borderRadius: RADII.chip + STRIP_PADDING,
     backgroundColor: COLORS.colorPrimary,
   },
   slot: { borderRadius: RADII.chip, backgroundColor: COLORS.primarySurface },

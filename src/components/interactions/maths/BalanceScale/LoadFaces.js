@@ -36,14 +36,16 @@ export function Goods({ goods, isCorrect }) {
 /** An orange, or a metal weight with its numeral and dots, `size` units square. */
 export function LoadFace({ load, size }) {
   const { scale } = useStage();
-  const faceSize = size * 0.72;
+  const faceSize = size * 0.66;
   if (load.illustration) {
     return <Illustration id={load.illustration} size="100%" />;
   }
   return (
     <>
       <Illustration id="scale_weight" size="100%" />
-      <StageView frame={{ x: 0, y: size * 0.2, width: size, height: faceSize }}>
+      <StageView
+        frame={{ x: 0, y: size * 0.22, width: size, height: faceSize }}
+      >
         <ChoiceFace
           choice={load}
           width={faceSize * scale}

@@ -1,17 +1,27 @@
-import max from 'lodash/max';
+import min from 'lodash/min';
 import { getPiecePolygon } from '../../../../domain/skyline';
 import { getFrameCenter, layOutGrid } from '../../../../utils/frames';
 import { measurePolygon } from '../../../../utils/tiling';
 
 export const BOARD_FRAME = { x: 0, y: 0, width: 320, height: 244 };
-export const TRAY_FRAME = { x: 4, y: 246, width: 312, height: 134 };
+export const TRAY_FRAME = { x: 0, y: 246, width: 320, height: 132 };
 
 const GROUND_Y = 225;
 const MAXIMUM_SKYLINE = { width: 288, height: 210, unit: 66 };
 const TRAY_PADDING = 8;
 
+/** Returns the largest scale at which `piece` fits in `frame`, in every turn if `canTurn`. */
+function getFittedUnit(piece, frame, canTurn) {
+  const { width, height } = measurePolygon(getPiecePolygon(piece));
+  const longestSide = Math.max(width, height);
+  return Math.min(
+    (frame.width - TRAY_PADDING) / (canTurn ? longestSide : width),
+    (frame.height - TRAY_PADDING) / (canTurn ? longestSide : height),
+  );
+}
+
 /** Returns the board's and tray's scales in stage units per grid unit, their frames, and converters. */
-export function layOutBoard({ width, height, pieces }) {
+export function layOutBoard({ width, height, pieces, canTurn }) {
   const unit = Math.min(
     MAXIMUM_SKYLINE.unit,
     MAXIMUM_SKYLINE.width / width,
@@ -26,21 +36,18 @@ export function layOutBoard({ width, height, pieces }) {
   const trayFrames = layOutGrid({
     area: TRAY_FRAME,
     count: cellCount,
-    columnCount: cellCount > 4 ? Math.ceil(cellCount / 2) : cellCount,
+    columnCount: cellCount > 5 ? Math.ceil(cellCount / 2) : cellCount,
     gap: 0,
     maximumWidth: 104,
+    maximumHeight: 116,
   });
-  const longestSide = max(
-    pieces.flatMap(piece =>
-      Object.values(measurePolygon(getPiecePolygon(piece))),
-    ),
-  );
-  const cellSize = Math.min(trayFrames[0].width, trayFrames[0].height);
   return {
     unit,
     origin,
     trayFrames,
-    trayUnit: (cellSize - TRAY_PADDING) / longestSide,
+    trayUnit: min(
+      pieces.map(piece => getFittedUnit(piece, trayFrames[0], canTurn)),
+    ),
     confirmCenter: getFrameCenter(trayFrames.at(-1)),
     toStagePoint: ({ x, y }) => ({
       x: origin.x + x * unit,

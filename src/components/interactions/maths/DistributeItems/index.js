@@ -16,6 +16,7 @@ import { StageUndoButton } from '../../../stage/StageUndoButton';
 import { usePlacements } from '../usePlacements';
 import { PlaceSetting } from './PlaceSetting';
 import { layOutPlate, layOutTable } from './tableLayout';
+import { TotalSign } from './TotalSign';
 
 const UNDO_CENTER = { x: 110, y: 344 };
 const CONFIRM_CENTER = { x: 206, y: 344 };
@@ -38,7 +39,7 @@ function getNextStepPoints({ counts, solutions, seats, treatFrame }) {
 
 /** Deal treats from the tin onto plates, then confirm. The response is the count for each guest. */
 export function DistributeItems({ question, feedback, onAnswer }) {
-  const { treat, treatCount, guests } = question.scene;
+  const { treat, treatCount, guests, shownTotal } = question.scene;
   const { speakClips } = useAudio();
   const layout = layOutTable({ guestCount: guests.length, treatCount });
   const seats = guests.map((guest, index) => ({
@@ -109,6 +110,7 @@ export function DistributeItems({ question, feedback, onAnswer }) {
       {seats.map(seat => (
         <PlaceSetting key={seat.id} seat={seat} />
       ))}
+      {shownTotal > 0 && <TotalSign total={shownTotal} />}
       {openSeats.map(seat => (
         <StageButton key={seat.id} {...getZoneProps(seat)} />
       ))}
@@ -120,7 +122,7 @@ export function DistributeItems({ question, feedback, onAnswer }) {
         >
           <Illustration
             id={treat.illustration}
-            size={getZoneId(id) === undefined ? '84%' : '100%'}
+            size={getZoneId(id) === undefined ? '76%' : '100%'}
           />
         </DraggablePiece>
       ))}

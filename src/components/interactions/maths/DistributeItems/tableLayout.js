@@ -61,8 +61,8 @@ export function layOutPlate(plateFrame, count) {
   return layOutGrid({
     area: createCenteredFrame(
       getFrameCenter(plateFrame),
-      width * 0.9,
-      height * 0.94,
+      width * (count > 2 ? 0.78 : 0.9),
+      height * 0.84,
     ),
     count,
     columnCount: Math.min(
