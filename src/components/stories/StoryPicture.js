@@ -6,7 +6,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { Illustration } from '../shared/Illustration';
 
 // A wider frame would crop too much from the top and bottom of a square page.
-const MAXIMUM_ASPECT_RATIO = 1.15;
+const MAXIMUM_ASPECT_RATIO = 1.08;
 const FADE_DURATION_MS = 250;
 
 /** Fills the free height with `illustration`: edge to edge, or centred where the window is too wide. */
