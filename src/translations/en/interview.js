@@ -14,13 +14,13 @@ export const interview = {
     tip: 'Tip',
   },
   finish: 'Finish',
-  categoryEnd: 'You answered them all! Thank you for talking with me.',
+  categoryEnd: 'You answered them all!\nThank you for our chat.',
   mock: {
     title: 'Mock Interview',
     invitation: '{{total}} questions with Miss Chan',
     chooseFormat: 'Grown-ups, choose a style and sit with your child.',
     formatDescriptions: {
-      dss: 'Open conversation, with opinions and reasons',
+      dss: 'Open chat about ideas and reasons',
       traditional: 'Short, clear answers to direct questions',
     },
     practiseCount: 'To practise again: {{total}}',

@@ -2,7 +2,7 @@ import { defineInterviewCategory } from '../defineInterviewCategory';
 
 export const ENGLISH_CONVERSATION = defineInterviewCategory({
   id: 'english-conversation',
-  title: { zhHant: '英語對話', en: 'English Chat' },
+  title: { zhHant: '英語對話', en: 'Chat in English' },
   illustration: 'teacher',
   format: 'dss',
   spokenLanguage: 'en',
@@ -20,7 +20,7 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
       illustration: 'wave',
       caption: "你叫甚麼名字？ | What's your name?",
       answer: '我的名字是美美。 | My name is Mei.',
-      followUp: '你會串自己的名字嗎？ | Can you spell your name?',
+      followUp: '你會拼寫自己的名字嗎？ | Can you spell your name?',
       tip: '留意 name 結尾的 m 音。 | Listen for the m at the end of "name".',
     },
     {
@@ -100,7 +100,7 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
     },
     {
       key: 'breakfast',
-      illustration: 'interview_english_breakfast',
+      illustration: 'interview_self_breakfast',
       caption: '你早餐吃了甚麼？ | What did you have for breakfast?',
       answer: '我吃了麪包，喝了牛奶。 | I had bread and milk.',
       followUp: '是誰做的？ | Who made it?',
@@ -156,7 +156,7 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
     },
     {
       key: 'body',
-      illustration: 'face',
+      illustration: 'happy',
       caption:
         '指着你的鼻子。你用它做甚麼？ | Point to your nose. What do you do with it?',
       answer: '我用鼻子聞東西。 | I smell with my nose.',
@@ -165,10 +165,10 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
     },
     {
       key: 'wearing',
-      illustration: 'interview_english_wearing',
+      illustration: 'interview_self_clothes',
       caption: '你今天穿了甚麼？ | What are you wearing today?',
       answer:
-        "我穿了白襯衫和黑鞋。 | I'm wearing a white shirt and black shoes.",
+        "我穿了藍色上衣和紅鞋。 | I'm wearing a blue T-shirt and red shoes.",
       followUp: "天冷時你穿甚麼？ | What do you wear when it's cold?",
       tip: '穿衣服時逐件説出英文名稱。 | Name each garment while getting dressed.',
     },
@@ -382,7 +382,7 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
     },
     {
       key: 'goodbye',
-      illustration: 'interview_interview_door',
+      illustration: 'interview_greet_teacher',
       caption: '很高興認識你。再見！ | It was nice to meet you. Goodbye!',
       answer: '我也很高興認識你。再見！ | Nice to meet you too. Goodbye!',
       followUp: '你現在要去哪裏？ | Where are you going now?',

@@ -66,7 +66,7 @@ export const FAMILY_SCHOOL = defineInterviewCategory({
     },
     {
       key: 'siblings',
-      illustration: 'interview_family_siblings',
+      illustration: 'interview_siblings',
       speech: '你有冇兄弟姊妹呀？',
       caption: '你有兄弟姊妹嗎？ | Do you have brothers or sisters?',
       answer:
@@ -143,7 +143,7 @@ export const FAMILY_SCHOOL = defineInterviewCategory({
     },
     {
       key: 'story-time',
-      illustration: 'interview_family_story_time',
+      illustration: 'interview_bedtime_story',
       speech: '屋企邊個會同你講故事呀？',
       caption: '家裏誰會給你講故事？ | Who reads you stories at home?',
       answer:
@@ -179,7 +179,7 @@ export const FAMILY_SCHOOL = defineInterviewCategory({
     },
     {
       key: 'rules',
-      illustration: 'interview_messy_room',
+      illustration: 'interview_family_rules',
       speech: '你屋企有啲咩規矩呀？',
       caption: '你家裏有甚麼規矩？ | What rules do you have at home?',
       answer:
@@ -325,7 +325,7 @@ export const FAMILY_SCHOOL = defineInterviewCategory({
     {
       key: 'outing',
       format: 'dss',
-      illustration: 'interview_zoo',
+      illustration: 'interview_family_outing',
       speech: '學校帶過你哋去邊度參觀呀？',
       caption:
         '學校帶你們參觀過甚麼地方？ | Where have you been on a school trip?',

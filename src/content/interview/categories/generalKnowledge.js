@@ -105,8 +105,9 @@ export const GENERAL_KNOWLEDGE = defineInterviewCategory({
     {
       key: 'bauhinia',
       illustration: 'golden_bauhinia',
-      speech: '香港區旗上面嗰朵係咩花呀？',
-      caption: "香港區旗上的是甚麼花？ | Which flower is on Hong Kong's flag?",
+      speech: '呢朵花喺香港區旗上面都有，係咩花呀？',
+      caption:
+        "香港區旗上也有這種花，它是甚麼花？ | This flower is on Hong Kong's flag too. What is it?",
       answer: '係洋紫荊。 | The bauhinia.',
       followUp: '區旗係咩顏色㗎？ | What colours are on the flag?',
       tip: '看看硬幣，上面也有洋紫荊。 | Look at a coin. The bauhinia is there too.',
@@ -271,7 +272,7 @@ export const GENERAL_KNOWLEDGE = defineInterviewCategory({
     },
     {
       key: 'senses',
-      illustration: 'nose',
+      illustration: 'interview_general_senses',
       speech: '鼻哥有咩用呀？',
       caption: '鼻子有甚麼用？ | What is your nose for?',
       answer: '用嚟呼吸同聞嘢。 | Breathing and smelling.',

@@ -224,7 +224,7 @@ export const GROUP_PROBLEM_SOLVING = defineInterviewCategory({
     },
     {
       key: 'all-talking',
-      illustration: 'interview_group_all_talking',
+      illustration: 'interview_all_talking',
       speech: '個個都爭住講嘢，聽唔到大家講咩，點算呀？',
       caption:
         '人人爭着説話，誰也聽不清，怎麼辦？ | Everyone talks at once and nobody can hear. What can you do?',

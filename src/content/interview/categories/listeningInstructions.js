@@ -34,7 +34,7 @@ export const LISTENING_INSTRUCTIONS = defineInterviewCategory({
     {
       key: 'nose-ear',
       format: 'traditional',
-      illustration: 'face',
+      illustration: 'happy',
       speech: '一隻手摸鼻哥，另一隻手摸耳仔。',
       caption:
         '一隻手摸鼻子，另一隻手摸耳朵。 | Touch your nose with one hand and an ear with the other.',

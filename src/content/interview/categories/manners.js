@@ -2,8 +2,8 @@ import { defineInterviewCategory } from '../defineInterviewCategory';
 
 export const MANNERS = defineInterviewCategory({
   id: 'manners',
-  title: { zhHant: '禮貌', en: 'Good Manners' },
-  illustration: 'gift',
+  title: { zhHant: '禮貌', en: 'Manners' },
+  illustration: 'interview_teacher_greeting',
   format: 'traditional',
   questions: [
     {
@@ -220,7 +220,7 @@ export const MANNERS = defineInterviewCategory({
     },
     {
       key: 'sneeze',
-      illustration: 'ill',
+      illustration: 'interview_sneeze',
       speech: '想打乞嗤嗰陣，應該點做呀？',
       caption:
         '想打噴嚏時，應該怎樣做？ | What should you do when you need to sneeze?',
@@ -254,7 +254,7 @@ export const MANNERS = defineInterviewCategory({
     },
     {
       key: 'queue',
-      illustration: 'bus',
+      illustration: 'interview_bus_queue',
       speech: '等巴士嗰陣好多人，應該點做呀？',
       caption:
         '等巴士時人很多，應該怎樣做？ | Lots of people are waiting for the bus. What should you do?',

@@ -340,14 +340,13 @@ export const NUMBER_REASONING = defineInterviewCategory({
     {
       key: 'two-steps',
       illustration: 'interview_number_two_steps',
-      speech: '小巴有四個乘客，落咗一個，再上兩個，而家有幾多個？',
+      speech: '四個人排緊隊，走咗一個，再嚟兩個，而家有幾多個人？',
       caption:
-        '小巴有四名乘客，一人下車，兩人上車，現在有多少人？ | Four passengers are on a minibus. One gets off and two get on. How many now?',
-      answer: '而家有五個乘客。 | There are five passengers.',
+        '四個人在排隊，走了一人，再來兩人，現在有多少人？ | Four people are queuing. One leaves and two more come. How many now?',
+      answer: '而家有五個人。 | There are five people.',
       followUp:
-        '落咗一個嗰陣有幾多個呀？ | How many were there after one got off?',
+        '走咗一個嗰陣有幾多個呀？ | How many were there after one left?',
       tip: '每聽一步便用手指表示，慢慢來。 | Show each step on fingers, without hurrying.',
-      readings: { 再上: 'zoi3 soeng5' },
     },
     {
       key: 'pairs',

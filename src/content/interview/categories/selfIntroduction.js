@@ -247,7 +247,7 @@ export const SELF_INTRODUCTION = defineInterviewCategory({
       speech: '你今日着咗啲咩衫呀？',
       caption: '你今天穿了甚麼？ | What are you wearing today?',
       answer:
-        '我着咗白色衫、藍色褲，同埋一對黑鞋。 | A white top, blue trousers and black shoes.',
+        '我着咗藍色衫、短褲，同埋一對紅色波鞋。 | A blue top, shorts and red trainers.',
       followUp: '係邊個幫你揀㗎？ | Who chose them?',
       tip: '練習把顏色和衣物連起來説。 | Practise pairing each colour with its garment.',
     },

@@ -306,9 +306,9 @@ export const SITUATIONAL_JUDGEMENT = defineInterviewCategory({
       key: 'out-of-reach',
       format: 'traditional',
       illustration: 'interview_high_shelf',
-      speech: '你想攞櫃頂嘅嘢，同學叫你爬上去，你會點做？',
+      speech: '你好想攞櫃頂本書，你會唔會自己爬上去呀？',
       caption:
-        '你想拿櫃頂的東西，同學叫你爬上去，你會怎樣做？ | A classmate tells you to climb the shelves to reach something. What do you do?',
+        '你很想拿櫃頂的書，會自己爬上去嗎？ | You want the book on top of the shelves. Would you climb up for it?',
       answer:
         "我唔會爬，因為會跌親，我會搵老師攞。 | I won't, because I could fall. I'll ask the teacher.",
       followUp: "仲有邊啲地方唔可以爬呀？ | Where else mustn't you climb?",
@@ -356,15 +356,14 @@ export const SITUATIONAL_JUDGEMENT = defineInterviewCategory({
       key: 'teasing',
       format: 'dss',
       illustration: 'interview_art_class',
-      speech: '有同學打瀉咗水，其他人笑佢，你會點做呀？',
+      speech: '有同學打瀉咗水，好驚俾人笑，你會點做呀？',
       caption:
-        '有同學打翻了水，其他人取笑他，你會怎樣做？ | A classmate spills water and others laugh. What do you do?',
+        '有同學打翻了水，很怕被取笑，你會怎樣做？ | A classmate spills water and is afraid of being laughed at. What do you do?',
       answer:
         "我唔會笑佢，我會攞紙巾同佢一齊抹。 | I don't laugh. I get tissues and help him wipe it.",
       followUp:
-        '你會同笑佢嘅人講咩呀？ | What would you say to those who laughed?',
+        '如果有人笑佢，你會講咩呀？ | What would you say if someone laughed?',
       tip: '問孩子：如果是你，你想別人怎樣做？ | Ask what your child would want others to do in his place.',
-      readings: { 會同: 'wui5 tung4' },
     },
   ],
 });

@@ -102,9 +102,9 @@ export const STORY_COMPLETION = defineInterviewCategory({
     {
       key: 'key',
       illustration: 'interview_magic_door',
-      speech: '道門原來開唔到，入面有把聲叫「邊個呀」，跟住點呢？',
+      speech: '男仔執到條鎖匙，樹入面有把聲問「邊個呀」，跟住點呢？',
       caption:
-        '門打不開，裏面有聲音問「是誰」，接着呢？ | The door won\'t open, and a voice calls "Who\'s there?" What next?',
+        '男孩拾到鑰匙，樹裏有聲音問「是誰」，接着呢？ | A boy finds a key, and a voice in the tree calls "Who\'s there?" What next?',
       answer:
         '男仔話：「我執到你條鎖匙呀。」小矮人好開心，請佢飲茶。 | "I found your key," he says. A gnome is so pleased that he makes tea.',
       followUp: '小矮人把聲係點㗎？ | What does the voice sound like?',
@@ -196,7 +196,7 @@ export const STORY_COMPLETION = defineInterviewCategory({
       caption:
         "小兔種的大紅蘿蔔怎也拔不出來，怎麼辦？ | Rabbit can't pull up her giant carrot. What happens?",
       answer:
-        '佢請田鼠喺下面推，自己喺上面拉，終於掹到喇。 | Mole pushes from below while she pulls, and out it comes.',
+        '佢請田鼠喺下面推，自己喺上面拉，終於掹到喇。 | Field Mouse pushes from below while she pulls, and out it comes.',
       followUp: '咁大條，點食得晒呀？ | How will they eat it all?',
       tip: '可以先失敗一次，再成功。 | Let one try fail before another works.',
     },

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Confetti } from '../../../components/shared/Confetti';
 import { IconButton } from '../../../components/shared/IconButton';
@@ -77,15 +78,17 @@ export function InterviewCategoryScreen({ route }) {
       count={questions.length}
       renderControls={parentButton => (
         <>
-          <IconButton
-            testID="previous"
-            icon="icon_back"
-            label={t('common.previous')}
-            tone={index === 0 ? TONES.muted : TONES.primary}
-            size={buttonSize}
-            isDisabled={index === 0}
-            onPress={() => goToIndex(index - 1)}
-          />
+          <View style={styles.mirrored}>
+            <IconButton
+              testID="previous"
+              icon="icon_next"
+              label={t('common.previous')}
+              tone={index === 0 ? TONES.muted : TONES.primary}
+              size={buttonSize}
+              isDisabled={index === 0}
+              onPress={() => goToIndex(index - 1)}
+            />
+          </View>
           {parentButton}
           <IconButton
             testID="next"
@@ -100,3 +103,7 @@ export function InterviewCategoryScreen({ route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -32,5 +32,5 @@ export function LabeledButton({ icon, label, ...buttonProps }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
 });
