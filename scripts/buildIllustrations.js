@@ -29,7 +29,7 @@ function getOutputPath(artwork) {
 
 async function writeImage(artwork) {
   const image = await rasterizeArtwork(artwork, getBundledEdgePixels(artwork))
-    .webp({ quality: 86, smartSubsample: true })
+    .webp({ quality: 78, alphaQuality: 70, effort: 5, smartSubsample: true })
     .toBuffer()
     .catch(cause => {
       throw new Error(`Cannot render ${artwork.relativePath}`, { cause });

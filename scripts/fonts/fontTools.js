@@ -56,6 +56,34 @@ async function renameFont(fontPath, { name, description }) {
   ]);
 }
 
+/**
+ * Scales every outline of the file at `fontPath` by `scale`, moves it by
+ * `offsetX` and `offsetY`, and sets the font's `ascent` and `descent`.
+ */
+async function alignOutlines(fontPath, alignment) {
+  const { scale, offsetX, offsetY, ascent, descent } = alignment;
+  const xmlPath = `${fontPath}.ttx`;
+  const moveX = x => Math.round(x * scale + offsetX);
+  const moveY = y => Math.round(y * scale + offsetY);
+  await runFontTools('ttx', ['-o', xmlPath, fontPath]);
+  const xml = fs
+    .readFileSync(xmlPath, 'utf8')
+    .replace(
+      /<pt x="(-?\d+)" y="(-?\d+)"/g,
+      (_match, x, y) => `<pt x="${moveX(x)}" y="${moveY(y)}"`,
+    )
+    .replace(
+      /(<component [^>]*)x="(-?\d+)" y="(-?\d+)"/g,
+      (_match, start, x, y) =>
+        `${start}x="${Math.round(x * scale)}" y="${Math.round(y * scale)}"`,
+    )
+    .replace(/lsb="(-?\d+)"/g, (_match, x) => `lsb="${moveX(x)}"`)
+    .replace(/<ascent value="\d+"/, `<ascent value="${ascent}"`)
+    .replace(/<descent value="-\d+"/, `<descent value="${descent}"`);
+  fs.writeFileSync(xmlPath, xml);
+  await runFontTools('ttx', ['--no-recalc-timestamp', '-o', fontPath, xmlPath]);
+}
+
 /** Returns the bytes of the font that holds only `recipe.characters`. */
 async function createSubset(recipe) {
   const directory = fs.mkdtempSync(path.join(os.tmpdir(), 'dino-steps-font-'));
@@ -73,6 +101,9 @@ async function createSubset(recipe) {
       '--layout-features=kern',
       '--drop-tables+=BASE,FFTM,VORG,vhea,vmtx',
     ]);
+    if (recipe.alignment) {
+      await alignOutlines(subsetPath, recipe.alignment);
+    }
     if (recipe.description) {
       await renameFont(subsetPath, recipe);
     }

@@ -8,7 +8,7 @@ const SYSTEM_FONTS_DIRECTORY = '/usr/share/fonts/truetype';
 // Section 2a of the Arphic Public License requires this in the modified file.
 // Update the date when KAI_HONG_KONG_CHARACTERS changes.
 const UKAI_MODIFICATION_NOTICE =
-  'Modified from AR PL UKai HK 0.2.20080216.2 on 2027-01-10 by Dino Steps: reduced to a subset of its characters, hinting and vertical metrics removed, and renamed. Outlines are unchanged. This file is freely available under the Arphic Public License.';
+  'Modified from AR PL UKai HK 0.2.20080216.2 on 2027-01-10 by Dino Steps: reduced to a subset of its characters, hinting and vertical metrics removed, outlines scaled and moved to line up with TW-Kai, and renamed. This file is freely available under the Arphic Public License.';
 
 function resolveGoogleFont(relativePath) {
   return require.resolve(`@expo-google-fonts/${relativePath}`);
@@ -66,6 +66,14 @@ function listFontRecipes() {
       faceIndex: 1,
       characters: KAI_HONG_KONG_CHARACTERS,
       description: UKAI_MODIFICATION_NOTICE,
+      // In font units. UKai's characters are larger and higher than the TW-Kai ones beside them.
+      alignment: {
+        scale: 0.95,
+        offsetX: 26,
+        offsetY: -92,
+        ascent: 820,
+        descent: -204,
+      },
     },
   ];
 }
