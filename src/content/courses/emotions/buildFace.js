@@ -134,11 +134,11 @@ function createCopyQuestions(options) {
         scene: hasModel ? { modelFeeling: feeling } : {},
         options,
         prompt: {
-          zhHant: `${name.zhHant}很${chinese}，砌出這個表情。`,
+          zhHant: `${name.zhHant}很${chinese}，砌出表情吧！`,
           en: `${name.en} is ${english}. Make the face.`,
         },
         promptAudio: createStoryClip(`${name.zhHant}好${spoken}。`),
-        targetAudio: createCantoneseClip(
+        targetAudio: createStoryClip(
           hasModel
             ? '睇住張相，砌個一樣嘅樣吖。'
             : '佢個樣會係點㗎？砌出嚟吖。',

@@ -2,6 +2,13 @@ import pickBy from 'lodash/pickBy';
 import { createCantoneseClip } from '../../clips';
 
 const READINGS = {
+  好朋友: 'hou2 pang4 jau5',
+  張相: 'zoeng1 soeng2',
+  彈錯: 'taan4 co3',
+  匿: 'nei1',
+  竇: 'dau3',
+  瀉: 'se2',
+  瀡: 'soe4',
   樂樂: 'lok6 lok6',
   畫畫: 'waak6 waa2',
   幅畫: 'fuk1 waa2',

@@ -57,7 +57,7 @@ function createNameQuestions({ stage, choiceCount, random }) {
     const { chinese, english, spokenAudio } = getWord(answerId);
     return {
       key: answerId,
-      prompt: { zhHant: `找一找：${chinese}`, en: `Find the ${english}.` },
+      prompt: { zhHant: `${chinese}在哪裏？`, en: `Find the ${english}.` },
       promptAudio: FIND_AUDIO,
       targetAudio: spokenAudio,
       choices: createWordChoices({
@@ -97,7 +97,7 @@ function createSizeQuestions({ stage }) {
       return {
         key: target.id,
         prompt: {
-          zhHant: `找一找：${target.label.zhHant}`,
+          zhHant: `${target.label.zhHant}在哪裏？`,
           en: `Find the ${target.label.en}.`,
         },
         promptAudio: FIND_AUDIO,

@@ -6,6 +6,8 @@ import { CAUSE_STORIES, PROCESS_STORIES } from './tramStories';
 
 const PANEL_DURATION_MS = 900;
 const READINGS = {
+  竇: 'dau3',
+  瀉: 'se2',
   種一: 'zung3 jat1',
   畫間: 'waak6 gaan1',
   棘: 'kik1',
@@ -33,8 +35,8 @@ const SKILLS = {
 // prettier-ignore
 const STAGES_BY_CLASS = {
   N: [
-    { stories: PROCESS_STORIES, numbers: [1, 5] },
-    { stories: PROCESS_STORIES, numbers: [2, 4] },
+    { stories: PROCESS_STORIES, numbers: [2, 5] },
+    { stories: PROCESS_STORIES, numbers: [1, 2] },
     { stories: CAUSE_STORIES, numbers: [2, 3] },
   ],
   K1: [

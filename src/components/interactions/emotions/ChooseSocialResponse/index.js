@@ -1,31 +1,27 @@
-import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
 import { useAudio } from '../../../../hooks/useAudio';
 import { getFrameCenter, layOutGrid } from '../../../../utils/frames';
-import { ChoiceCard } from '../../../stage/ChoiceCard';
 import { ConfirmButton } from '../../../stage/ConfirmButton';
 import { GuideHand } from '../../../stage/GuideHand';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { StageImage } from '../../../stage/StageImage';
 import { StageView } from '../../../stage/StageView';
+import { ActionCard } from './ActionCard';
 import { BreathingFlower } from './BreathingFlower';
 import { PuppetScene, SCENE_SIZE } from './PuppetScene';
 
 const THEATRE_FRAME = { x: 0, y: 0, width: 320, height: 218 };
 const SET_FRAME = { x: 4, y: 8, width: 312, height: 180 };
 const SCENE_FRAME = { x: 20, y: 28, ...SCENE_SIZE };
-const CARD_AREA = { x: 4, y: 222, width: 242, height: 158 };
-const CONFIRM_CENTER = { x: 284, y: 300 };
-const CARD_SCENE_RATIO = 0.41;
 
-function getCardSceneFrame({ width, height }) {
-  const size = mapValues(SCENE_SIZE, value => value * CARD_SCENE_RATIO);
-  return {
-    x: (width - size.width) / 2,
-    y: (height - size.height) / 2 - 3,
-    ...size,
-  };
-}
+const ROW_LAYOUT = {
+  cardArea: { x: 4, y: 220, width: 312, height: 92 },
+  confirmCenter: { x: 160, y: 346 },
+};
+const GRID_LAYOUT = {
+  cardArea: { x: 4, y: 222, width: 242, height: 158 },
+  confirmCenter: { x: 284, y: 300 },
+};
 
 /**
  * Tap an action to hear it and see Ming try it, then confirm to see how his
@@ -37,12 +33,13 @@ export function ChooseSocialResponse({ question, feedback, onAnswer }) {
   const [isBreathing, setIsBreathing] = useState(Boolean(scene.breathingClips));
   const [selection, setSelection] = useState({ action: null, count: 0 });
   const { action } = selection;
+  const { cardArea, confirmCenter } =
+    choices.length > 2 ? GRID_LAYOUT : ROW_LAYOUT;
   const frames = layOutGrid({
-    area: CARD_AREA,
+    area: cardArea,
     count: choices.length,
     columnCount: 2,
     gap: 4,
-    maximumHeight: 100,
   });
   const isJudged = action?.id === feedback.lastResponse;
 
@@ -73,7 +70,7 @@ export function ChooseSocialResponse({ question, feedback, onAnswer }) {
     const isReady = feedback.isHintVisible
       ? action?.id === answer.value
       : action;
-    return isReady ? CONFIRM_CENTER : getFrameCenter(frames[index]);
+    return isReady ? confirmCenter : getFrameCenter(frames[index]);
   };
 
   return (
@@ -101,28 +98,19 @@ export function ChooseSocialResponse({ question, feedback, onAnswer }) {
       ) : (
         <>
           {choices.map((choice, index) => (
-            <ChoiceCard
+            <ActionCard
               key={choice.id}
               choice={choice}
+              scene={scene}
               frame={frames[index]}
               isCorrect={choice === action && feedback.isCorrect}
               isHighlighted={choice === action && !isJudged}
               onPress={() => selectAction(choice)}
-            >
-              <StageView frame={getCardSceneFrame(frames[index])}>
-                <PuppetScene
-                  actorIllustration={choice.illustration}
-                  partnerIllustration={scene.startIllustration}
-                  propIllustration={scene.propIllustration}
-                  propPosition={choice.propPosition ?? scene.propPosition}
-                  ratio={CARD_SCENE_RATIO}
-                />
-              </StageView>
-            </ChoiceCard>
+            />
           ))}
           <ConfirmButton
-            center={CONFIRM_CENTER}
-            size={66}
+            center={confirmCenter}
+            size={64}
             feedback={feedback}
             isDisabled={!action || (isJudged && !feedback.isCorrect)}
             onPress={() => onAnswer(action.id)}

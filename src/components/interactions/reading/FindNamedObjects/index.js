@@ -18,6 +18,7 @@ import { TorchBeam } from './TorchBeam';
 
 const MAXIMUM_TAP_DISTANCE = 24;
 const SNAP_DISTANCE = 12;
+const HAND_OFFSET = 20;
 
 /**
  * Drag or tap to move the torch beam. An object that the beam stops on says its
@@ -76,7 +77,8 @@ export function FindNamedObjects({ question, feedback, onAnswer }) {
   // The guide sweeps over every object, and taps only once the answer is lit.
   const getHandPoints = () => {
     if (feedback.isHintVisible || litId === answer.value) {
-      return [getObjectCenter(answer.value)];
+      const { x, y } = getObjectCenter(answer.value);
+      return [{ x, y: y + HAND_OFFSET }];
     }
     return [BEAM_START, ...objects.map(({ id }) => getObjectCenter(id))];
   };

@@ -18,7 +18,7 @@ import {
   TRAY_AREA,
   layOutSlots,
   layOutTray,
-  needsBothDecks,
+  getTramIllustration,
 } from './orderLayout';
 import { OrderSlot } from './OrderSlot';
 import { moveToSlot } from './slots';
@@ -101,11 +101,7 @@ export function OrderItems({ question, feedback, onAnswer }) {
       <StageView frame={BOARD_FRAME} style={[styles.board, rideStyle]}>
         {hasTram && (
           <StageImage
-            id={
-              needsBothDecks(slots.length)
-                ? 'story_tram_tall'
-                : 'story_tram_short'
-            }
+            id={getTramIllustration(slots.length)}
             frame={TRAM_FRAME}
           />
         )}

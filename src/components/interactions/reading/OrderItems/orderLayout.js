@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { layOutGrid } from '../../../../utils/frames';
 
 const MAXIMUM_ROW_LENGTH = 3;
@@ -22,8 +23,9 @@ function getColumnCount(count) {
   return count > MAXIMUM_ROW_LENGTH ? Math.ceil(count / 2) : count;
 }
 
-export function needsBothDecks(slotCount) {
-  return slotCount > MAXIMUM_ROW_LENGTH;
+/** The tram drawings leave room for up to three, four or five slots. */
+export function getTramIllustration(slotCount) {
+  return `story_tram_${clamp(slotCount, 3, 5)}`;
 }
 
 /** Without the tram, up to four slots share one row, as the words of a sentence do. */
@@ -31,7 +33,7 @@ export function layOutSlots({ count, hasTram }) {
   if (!hasTram && count <= 4) {
     return layOutSquares({ area: ROW_AREA, count, columnCount: count, gap: 6 });
   }
-  const area = needsBothDecks(count) ? BOTH_DECKS_AREA : UPPER_DECK_AREA;
+  const area = count > MAXIMUM_ROW_LENGTH ? BOTH_DECKS_AREA : UPPER_DECK_AREA;
   return layOutSquares({
     area,
     count,

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLORS, PALETTE } from '../../../../config/theme';
+import { PALETTE } from '../../../../config/theme';
 import { layOutGrid } from '../../../../utils/frames';
 import { ChoiceFace } from '../../../stage/ChoiceFace';
 import { useStage } from '../../../stage/StageContext';
@@ -28,7 +28,6 @@ export function BeatLanterns({ beatCount, outlineCount, faces }) {
           id="beat_lantern"
           testID={index < beatCount ? 'lit-lantern' : 'unlit-lantern'}
           frame={frame}
-          tintColor={index < beatCount ? undefined : COLORS.textSecondary}
           style={index >= beatCount && styles.unlit}
         />
       ))}
@@ -43,5 +42,5 @@ export function BeatLanterns({ beatCount, outlineCount, faces }) {
 
 const styles = StyleSheet.create({
   cord: { borderRadius: 2, backgroundColor: PALETTE.red700 },
-  unlit: { opacity: 0.3 },
+  unlit: { opacity: 0.35 },
 });

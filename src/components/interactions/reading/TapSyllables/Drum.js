@@ -7,7 +7,7 @@ import { StageTouchArea } from '../../../stage/StageTouchArea';
 import { useHopStyle } from '../useHopStyle';
 
 export const DRUM_FRAME = { x: 82, y: 224, width: 156, height: 156 };
-const STICK_FRAME = { x: 168, y: 204, width: 66, height: 66 };
+const STICK_FRAME = { x: 146, y: 214, width: 66, height: 66 };
 
 /** The drum sounds at touch-down, as a real one does. `strikeCount` drives its motion. */
 export function Drum({ strikeCount, onStrike }) {

@@ -17,7 +17,7 @@ import { DancingLion } from './DancingLion';
 import { DRUM_FRAME, Drum } from './Drum';
 
 const CARD_FRAME = { x: 8, y: 84, width: 112, height: 128 };
-const SPEAKER_FRAME = { x: 96, y: 178, width: 32, height: 32 };
+const SPEAKER_FRAME = { x: 80, y: 92, width: 26, height: 26 };
 const RESET_CENTER = { x: 42, y: 330 };
 const CONFIRM_CENTER = { x: 279, y: 330 };
 
@@ -65,8 +65,8 @@ export function TapSyllables({ question, feedback, onAnswer }) {
       >
         <Illustration id={card.illustration} size={90 * scale} />
         <QuantityDots quantity={modelBeatCount} dotSize={18 * scale} />
+        <StageImage id="icon_speaker" frame={SPEAKER_FRAME} />
       </ChoiceCard>
-      <StageImage id="icon_speaker" frame={SPEAKER_FRAME} />
       <DancingLion strikeCount={strikeCount} isCorrect={feedback.isCorrect} />
       <Drum strikeCount={strikeCount} onStrike={strikeDrum} />
       {beatCount > 0 && !feedback.isCorrect && (
