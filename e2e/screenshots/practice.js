@@ -46,7 +46,10 @@ module.exports = [
   {
     name: 'practice-unlock',
     query: createScreenQuery('GamePlayer', { contentId: 'practice-english.1' }),
-    prepare: page => playRound(page, { solve: tapRightChoice }),
+    prepare: async page => {
+      await playRound(page, { solve: tapRightChoice });
+      await page.waitForTimeout(1500);
+    },
   },
   ...Object.entries(LAYOUTS_BY_SUBJECT).flatMap(([subjectId, layouts]) =>
     layouts.map(layout => showQuestion(subjectId, layout)),

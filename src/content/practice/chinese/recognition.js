@@ -89,8 +89,8 @@ function createTwoWayQuestions(sets, random) {
 
 export function createPictographQuestions(random) {
   return [
-    '日:sun 月:moon 山:mountain 水:water 火:fire 木:tree 田:field 雨:rain 石:stone 雲:cloud',
-    '魚:fish 鳥:bird 馬:horse 牛:cow 羊:sheep 象:elephant 門:door 車:car 瓜:watermelon 傘:umbrella',
+    '日:sun 月:moon 山:mountain 水:water 火:fire 木:tree 田:field 門:door 石:stone 雲:cloud',
+    '魚:fish 鳥:bird 馬:horse 牛:cow 羊:sheep 象:elephant 雨:rain 車:car 瓜:watermelon 手:hand',
   ].flatMap(notation => createReadingQuestions(parseEntries(notation), random));
 }
 
@@ -136,7 +136,7 @@ export function createFamilyQuestions(random) {
 export function createActionQuestions(random) {
   const sets = [
     '吃飯:eat 睡覺:sleep 跑步:run 看書:read 唱歌:sing 游泳:swim 洗手:wash_hands',
-    '喝水:drink 寫字:write 跳舞:dance 拍手:clap 踢球:kick 坐:sit',
+    '喝水:drink 寫字:write 跳舞:dance 拍手:clap 踢球:kick 刷牙:brush_teeth',
   ];
   return createTwoWayQuestions(sets.map(parseEntries), random);
 }

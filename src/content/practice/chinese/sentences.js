@@ -2,7 +2,7 @@ import { definePrompt, splitIds } from '../cardQuestions';
 import { createOrderQuestion } from '../orderQuestions';
 import { createReadingClip, getJyutping } from './taughtText';
 
-// Who, the action, and its object. No other order of the three makes sense.
+// Who, the action, and its object, in the order that the prompt asks for.
 // prettier-ignore
 const SENTENCES = [
   '我 吃 蘋果', '弟弟 喝 牛奶', '媽媽 看 書', '爸爸 坐 巴士', '妹妹 唱 歌', '哥哥 踢 皮球', '姐姐 寫 字', '婆婆 買 蛋糕', '公公 看 月亮', '牛 吃 草',
@@ -14,9 +14,9 @@ export function createSentenceOrderQuestions() {
     const sentence = words.join('');
     return createOrderQuestion({
       ...definePrompt(
-        '把字卡排成一句句子。',
-        'Put the cards in order to make a sentence.',
-        '撳吓字卡聽吓，再將佢哋排成一句句子。',
+        '由「誰」開始，把字卡排成句子。',
+        'Make a sentence. Start with who does it.',
+        '邊個，做咩嘢呢？撳吓字卡聽吓，再順住排成句子。',
       ),
       choices: words.map(text => ({
         id: text,

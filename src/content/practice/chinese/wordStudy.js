@@ -31,9 +31,9 @@ import {
 
 function drawCaptioned(picture, caption) {
   return drawGroup(
-    [placePart(picture, [20, 0, 60]), placePart(caption, [0, 56, 100, 64])],
+    [placePart(picture, [22, 0, 56]), placePart(caption, [0, 52, 100, 76])],
     100,
-    120,
+    124,
   );
 }
 
@@ -91,8 +91,8 @@ export function createOppositeQuestions() {
 // prettier-ignore
 const COMPOUNDS = [
   'train 手耳', 'raincoat 門羊', 'aeroplane 瓜牙', 'watermelon 車耳', 'ice_cream 門手', 'milk 門雨', 'schoolbag 雨牙',
-  'toothbrush 山羊', 'umbrella 牛口', 'gloves 雨瓜', 'computer 羊瓜', 'telephone 牛瓜', 'towel 月車', 'egg 山月',
-  'balloon 羊牙', 'kite 牛耳', 'panda 車月', 'blackboard 耳雨', 'glasses 山牛', 'mooncake 手羊',
+  'toothbrush 山羊', 'umbrella 牛口', 'gloves 雨羊', 'computer 羊瓜', 'telephone 牛瓜', 'towel 月車', 'egg 山月',
+  'balloon 羊牙', 'kite 牛耳', 'panda 車月', 'pencil 耳雨', 'glasses 山牛', 'mooncake 手羊',
 ].map(splitIds);
 
 export function createCompoundQuestions() {
@@ -169,7 +169,14 @@ const RADICALS = [
 export function createRadicalQuestions() {
   const choices = RADICALS.map(({ radical, name, en, illustration }) => ({
     id: radical,
-    drawing: drawCaptioned(drawImage(illustration), drawChinese(radical)),
+    drawing: drawGroup(
+      [
+        placePart(drawImage(illustration), [26, 0, 48]),
+        placePart(drawChinese(radical), [0, 30, 100, 110]),
+      ],
+      100,
+      124,
+    ),
     label: { zhHant: name, en: `The ${en} radical` },
     audio: createCantoneseClip(name),
   }));

@@ -37,7 +37,7 @@ export function createLetterShapeQuestions() {
       ...definePrompt(
         '哪一個字母和它一樣？',
         'Which letter is the same?',
-        '睇清楚個樣，邊個字母同佢一樣呀？',
+        '睇清楚，邊個字母同佢一樣呀？',
       ),
       shownChar: chars[0],
       choiceChars: chars,

@@ -2,7 +2,7 @@
 
 // prettier-ignore
 export const BODY_RIDDLES = [
-  ['它用在身體哪裏？', 'Where on the body is it used?', '呢樣嘢係用喺身體邊度㗎？', 'glasses: eye foot hand', 'gloves: hand ear mouth', 'socks: foot nose eye', 'scarf: neck knee foot', 'toothbrush: teeth ear foot', 'comb: hair hand knee'],
+  ['它用在身體哪裏？', 'Where on the body is it used?', '呢樣嘢係用喺身體邊度㗎？', 'glasses: eye foot hand', 'gloves: hand ear mouth', 'socks: foot nose eye', 'scarf: neck knee foot', 'toothbrush: teeth ear foot', 'comb: hair foot knee'],
   ['我們用甚麼聽聲音？', 'What do we hear with?', '我哋用咩嚟聽聲音呀？', 'ear eye hand'],
   ['我們用甚麼看東西？', 'What do we see with?', '我哋用咩嚟睇嘢呀？', 'eye mouth foot'],
   ['我們用甚麼聞花香？', 'What do we smell with?', '我哋用咩嚟聞花香呀？', 'nose ear hand'],
@@ -87,7 +87,7 @@ export const WORKER_RIDDLES = [
 // prettier-ignore
 export const WEATHER_RIDDLES = [
   ['這種天氣要用甚麼？', 'What do we need in this weather?', '呢種天氣，要用咩呀？',
-    'rain: umbrella sunglasses kite', 'rain: wellies slippers woolly_hat', 'rain: raincoat swimsuit pyjamas', 'sunny_day: sunglasses raincoat gloves', 'sunny_day: sun_hat wellies scarf',
+    'rain: umbrella sunglasses kite', 'rain: wellies sunglasses woolly_hat', 'rain: raincoat swimsuit pyjamas', 'sunny_day: sunglasses raincoat gloves', 'sunny_day: sun_hat wellies scarf',
     'cold: scarf swimsuit sandals', 'cold: jumper shorts electric_fan', 'hot: electric_fan gloves coat', 'hot: shorts woolly_hat jumper'],
   ['這個季節之後是甚麼季節？', 'Which season comes after this one?', '過咗呢個季節，就到邊個季節呀？', 'spring: summer autumn winter', 'summer: autumn winter spring', 'autumn: winter spring summer', 'winter: spring summer autumn'],
   ['哪個季節最熱？', 'Which season is the hottest?', '邊個季節最熱呀？', 'summer winter spring'],

@@ -68,7 +68,7 @@ export const GENERAL_KNOWLEDGE_LADDER = defineLadder({
       ],
       createQuestions: () => [
         ...createRiddles(FAMILY_RIDDLES, {
-          stimulusIllustration: 'dino_think',
+          stimulusIllustration: 'family',
           hasSpeakers: true,
         }),
         ...createRiddles(HYGIENE_RIDDLES),

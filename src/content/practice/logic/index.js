@@ -119,6 +119,7 @@ export const LOGIC_LADDER = defineLadder({
     },
     {
       title: ['圖畫數獨', 'Picture sudoku'],
+      readings: { 數: 'sou3' },
       illustration: 'window',
       homeTip: [
         '先看一行少了甚麼，再看看那一列。',

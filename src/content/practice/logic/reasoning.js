@@ -146,7 +146,7 @@ function createSudokuQuestion(index, random) {
     const drawing = blankIndexes.includes(cellIndex) ? null : drawImage(wordId);
     return drawCell(
       cellIndex === blankIndexes[0] ? GAP : drawing,
-      isShadedBox ? 'blue' : 'plain',
+      isShadedBox ? 'blue' : 'pink',
     );
   });
   return createCardQuestion({

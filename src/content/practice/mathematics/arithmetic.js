@@ -66,6 +66,7 @@ function createHiddenQuestion({ total, shownCount, illustration, random }) {
       `一共有${quantity}個，盒裏藏着多少個？`,
       `There are ${total} in all. How many are in the box?`,
       `一共有${quantity}個，個盒入面收埋咗幾多個呀？`,
+      { 盒: 'hap2' },
     ),
     ...createNumberAnswer(total - shownCount, 5, random),
     key: `hidden-${total}-${shownCount}`,

@@ -13,7 +13,6 @@ import {
   drawGroup,
   drawImage,
   drawLatin,
-  drawSingle,
   drawStimulus,
   placeGrid,
   placePart,
@@ -97,10 +96,13 @@ export function createNumeralQuestions(random) {
       createCardQuestion({
         ...PROMPTS.group,
         key: `group-${value}`,
-        stimulus: drawSingle(drawLatin(value), 110),
+        stimulus: drawStimulus(
+          [placePart(drawLatin(value), [84, 0, 120, 100])],
+          100,
+        ),
         answerId: value,
         choices: numerals.choices.map(({ id }) =>
-          createGroupChoice(groupIllustration, id, Math.max(4, value + 2)),
+          createGroupChoice(groupIllustration, id, value < 3 ? 4 : 9),
         ),
       }),
     ];

@@ -69,7 +69,7 @@ export function LadderSummit({ scale }) {
       <Illustration
         id="ladder_summit"
         size={size}
-        style={{ marginTop: 12 * scale }}
+        style={{ marginTop: 8 * scale }}
       />
     </View>
   );

@@ -17,10 +17,7 @@ const LOOKS = {
     badge: 'next',
   },
   subscription: { tone: TONES.violet, badge: 'locked' },
-  unreached: {
-    tone: { face: COLORS.mist, edge: PALETTE.blue200 },
-    tintColor: PALETTE.gray700,
-  },
+  unreached: { tone: { face: COLORS.surface, edge: PALETTE.gray700 } },
 };
 
 /** One footprint for each correct answer that the next level needs. */
@@ -51,7 +48,7 @@ function PassedSteps({ passedCount, size }) {
 export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
   const { t } = useTranslation();
   const { getText } = useLocalizedText();
-  const { tone, badge, tintColor } = LOOKS[state];
+  const { tone, badge } = LOOKS[state];
   const title = getText(item.title);
   const stateText = t(`practice.state.${state}`, {
     passedCount,
@@ -78,7 +75,7 @@ export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
       <Illustration
         id={item.illustration}
         size={54 * scale}
-        tintColor={tintColor}
+        style={state === 'unreached' && styles.faded}
       />
       <View style={styles.details}>
         <AppText
@@ -107,6 +104,7 @@ export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
 
 const styles = StyleSheet.create({
   card: { flex: 1 },
+  faded: { opacity: 0.35 },
   face: { flexDirection: 'row' },
   details: { flex: 1, alignItems: 'flex-start', gap: 3 },
   steps: { flexDirection: 'row', gap: 2 },

@@ -28,7 +28,7 @@ export function Rung({ level, isReached, dinoPose, scale, onPress }) {
         {...size}
       />
       {dinoPose && (
-        <Dino pose={dinoPose} size={90 * scale} style={styles.dino} />
+        <Dino pose={dinoPose} size={84 * scale} style={styles.dino} />
       )}
       <View
         style={[
@@ -52,7 +52,7 @@ export function Rung({ level, isReached, dinoPose, scale, onPress }) {
 const styles = StyleSheet.create({
   rung: { alignItems: 'center', justifyContent: 'flex-end', paddingBottom: 2 },
   section: { position: 'absolute', top: 0 },
-  dino: { position: 'absolute', top: '-6%' },
+  dino: { position: 'absolute', top: 0 },
   plate: {
     alignItems: 'center',
     justifyContent: 'center',

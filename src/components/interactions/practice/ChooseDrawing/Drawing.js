@@ -13,7 +13,7 @@ const PANEL_COLORS = {
   pink: PALETTE.pink200,
   yellow: PALETTE.yellow200,
 };
-const CROSSED_OUT_OPACITY = 0.5;
+const CROSSED_OUT_OPACITY = 0.7;
 
 const getCornerRadius = (width, height) => Math.min(width, height, 90) * 0.18;
 
