@@ -62,16 +62,11 @@ export function ChooseSocialResponse({ question, feedback, onAnswer }) {
       : scene.startIllustration;
   };
 
-  // The guide shows any card and then the tick; the hint shows the kind card.
-  const getHandPoint = () => {
-    const index = feedback.isHintVisible
-      ? choices.findIndex(({ id }) => id === answer.value)
-      : 0;
-    const isReady = feedback.isHintVisible
-      ? action?.id === answer.value
-      : action;
-    return isReady ? confirmCenter : getFrameCenter(frames[index]);
-  };
+  const answerIndex = choices.findIndex(({ id }) => id === answer.value);
+  const handPoint =
+    action?.id === answer.value
+      ? confirmCenter
+      : getFrameCenter(frames[answerIndex]);
 
   return (
     <>
@@ -116,7 +111,7 @@ export function ChooseSocialResponse({ question, feedback, onAnswer }) {
             onPress={() => onAnswer(action.id)}
           />
           {(feedback.isGuideVisible || feedback.isHintVisible) && (
-            <GuideHand points={[getHandPoint()]} />
+            <GuideHand points={[handPoint]} />
           )}
         </>
       )}
