@@ -1,29 +1,28 @@
 import range from 'lodash/range';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SOFT_SHADOW } from '../../../config/theme';
 import { createCenteredFrame } from '../../../utils/frames';
-import { Illustration } from '../../shared/Illustration';
 import { useStage } from '../../stage/StageContext';
 import { StageView } from '../../stage/StageView';
 
-const PIP_SIZE = 24;
-const PADDING = 6;
+const PIP_SIZE = 16;
+const PIP_GAP = 6;
 
-/** Shows how many things to choose, `count`, as stars of which `filledCount` are filled. */
+/** Shows how many things to choose, `count`, as rings of which `filledCount` are filled. */
 export function CountPips({ center, count, filledCount }) {
   const { scale } = useStage();
   const frame = createCenteredFrame(
     center,
-    count * PIP_SIZE + 2 * PADDING,
-    PIP_SIZE + PADDING,
+    count * (PIP_SIZE + PIP_GAP) + PIP_GAP,
+    PIP_SIZE + 2 * PIP_GAP,
   );
+  const pipSize = { width: PIP_SIZE * scale, height: PIP_SIZE * scale };
   return (
     <StageView frame={frame} style={styles.pill}>
       {range(count).map(index => (
-        <Illustration
+        <View
           key={index}
-          id={index < filledCount ? 'icon_star' : 'icon_star_empty'}
-          size={PIP_SIZE * scale}
+          style={[styles.pip, pipSize, index < filledCount && styles.filledPip]}
         />
       ))}
     </StageView>
@@ -34,8 +33,15 @@ const styles = StyleSheet.create({
   pill: {
     ...SOFT_SHADOW,
     flexDirection: 'row',
+    justifyContent: 'space-evenly',
     borderRadius: RADII.pill,
     backgroundColor: COLORS.surface,
     pointerEvents: 'none',
   },
+  pip: {
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: COLORS.colorPrimary,
+  },
+  filledPip: { backgroundColor: COLORS.colorPrimary },
 });

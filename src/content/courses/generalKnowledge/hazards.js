@@ -1,6 +1,11 @@
 import { createCantoneseClip } from '../../clips';
 
-const READINGS = { 行: 'haang4', 欄杆: 'laan4 gon1' };
+const READINGS = {
+  行: 'haang4',
+  袋: 'doi2',
+  企上: 'kei5 soeng5',
+  刀架: 'dou1 gaa2',
+};
 
 function createClip(text) {
   const readings = Object.entries(READINGS).filter(([word]) =>
@@ -72,7 +77,7 @@ export const HOME_HAZARDS = [
 
 // prettier-ignore
 export const STREET_HAZARDS = [
-  { id: 'red_light', row: 'back', danger: ['紅燈時過馬路', 'Crossing at the red man', '紅公仔，跑過馬路'], advice: '等到綠公仔，先同大人過馬路。', safe: ['綠燈時過馬路', 'Crossing at the green man', '綠公仔，行過馬路'], remedy: ['green_man', '等綠燈', 'Wait for the green man', '等綠公仔'] },
+  { id: 'red_light', row: 'back', danger: ['紅燈時過馬路', 'Crossing at the red man', '紅公仔，跑過馬路'], advice: '等到綠公仔，先同大人過馬路。', safe: ['綠燈時和大人過馬路', 'Crossing with a grown-up at the green man', '綠公仔，拖住大人過馬路'], remedy: ['green_man', '等綠燈', 'Wait for the green man', '等綠公仔'] },
   { id: 'ball_chase', row: 'back', danger: ['追球跑出馬路', 'Chasing a ball into the road', '追住個波跑出馬路'], advice: '唔好喺馬路邊玩波。', safe: ['抱着球站好', 'Holding the ball on the pavement', '攬實個波，企喺路邊'], remedy: ['ball_net', '球網袋', 'Ball bag', '裝波嘅網袋'] },
   { id: 'railing', row: 'back', danger: ['爬過欄杆', 'Climbing over the railing', '爬過欄杆'], advice: '唔好爬欄杆，過馬路要用天橋。', safe: ['站在欄杆後', 'Staying behind the railing', '企喺欄杆後面'], remedy: ['footbridge', '行人天橋', 'Footbridge', '行人天橋'] },
   { id: 'helmet', row: 'front', danger: ['騎單車沒戴頭盔', 'Cycling with no helmet', '踩單車冇戴頭盔'], advice: '踩單車要戴頭盔。', safe: ['騎單車戴頭盔', 'Cycling in a helmet', '踩單車戴住頭盔'], remedy: ['helmet', '頭盔', 'Helmet', '頭盔'] },

@@ -4,7 +4,7 @@ export const SKY_RIDDLES = [
   ['rises', 'sun', '早上，誰升起來？', 'Who comes up in the morning?', '朝早天光，邊個升起呀？'],
   ['dark', 'moon', '天黑了，誰出來？', 'Who comes out when it is dark?', '天黑喇，邊個出嚟呀？'],
   ['warm', 'sun', '誰曬得我們暖暖的？', 'Who keeps us warm?', '邊個曬到我哋暖笠笠呀？'],
-  ['curved', 'moon', '誰彎彎的，像小船？', 'Who is curved like a little boat?', '邊個彎彎哋，好似隻小船呀？'],
+  ['curved', 'moon', '誰彎彎的，像小船？', 'Who is curved like a little boat?', '邊個好似一隻彎彎嘅小船呀？'],
   ['dries', 'sun', '誰把衣服曬乾？', 'Who dries the washing?', '邊個幫我哋曬乾啲衫呀？'],
   ['bedtime', 'moon', '晚上，誰陪我們睡覺？', 'Who watches over us at bedtime?', '夜晚，邊個陪我哋瞓覺呀？'],
   ['dazzles', 'sun', '誰亮得要戴太陽眼鏡？', 'Who is so bright that we need sunglasses?', '邊個光到我哋要戴黑眼鏡呀？'],

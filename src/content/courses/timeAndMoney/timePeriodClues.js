@@ -12,12 +12,12 @@ const defineClues = rows =>
 export const DAY_AND_NIGHT_CLUES = [
   [
     ['day', 'sun', '太陽出來了。', 'The sun is out.', '太陽出咗嚟喇。'],
-    ['day', 'cloud', '藍藍的天，白白的雲。', 'White clouds in a blue sky.', '個天藍藍哋，有白雲。'],
+    ['day', 'cloud', '藍藍的天，白白的雲。', 'White clouds in a blue sky.', '藍色嘅天，有白雲。'],
     ['day', 'rainbow', '天上有一道彩虹。', 'There is a rainbow.', '天上面有條彩虹。'],
     ['day', 'sunny_day', '外面很光亮。', 'It is bright outside.', '出面好光，好好天。'],
     ['night', 'moon', '月亮出來了。', 'The moon is out.', '月光出咗嚟喇。'],
     ['night', 'star', '星星一閃一閃。', 'The stars are twinkling.', '星星一閃一閃。'],
-    ['night', 'fireworks', '黑黑的天上有煙花。', 'Fireworks light the dark sky.', '個天黑黑哋，有煙花睇。'],
+    ['night', 'fireworks', '黑黑的天上有煙花。', 'Fireworks light the dark sky.', '個天好黑，有煙花睇。'],
     ['night', 'lamp', '天黑了，要開燈。', 'It is dark, so the lamp is on.', '天黑喇，要開燈。'],
   ],
   [

@@ -65,10 +65,10 @@ export function LocateHazards({ question, feedback, onAnswer }) {
               <StageImage
                 id="magnifier_ring"
                 frame={{
-                  x: -6,
-                  y: -6,
-                  width: spot.frame.width + 18,
-                  height: spot.frame.height + 18,
+                  x: -4,
+                  y: -4,
+                  width: spot.frame.width + 10,
+                  height: spot.frame.height + 10,
                 }}
               />
             )}

@@ -22,7 +22,7 @@ const REWARD_FRAME = { x: 8, y: 84, width: 92, height: 92 };
 const ITEM_AREA = { x: 4, y: 302, width: 312, height: 76 };
 const DINO_POINT = { x: 166, y: 210 };
 const CONFIRM_POINT = { x: 277, y: 251 };
-const PIPS_POINT = { x: 272, y: 194 };
+const PIPS_POINT = { x: 277, y: 196 };
 
 /**
  * Tap items, or drag them into the scene, and Dino wears or packs them; a
