@@ -89,7 +89,7 @@ test('the room shows the position on each ladder', async () => {
     'Maths, Level 7 of 12',
     expect.stringContaining('Logic, Top of the ladder!'),
     'Our world, Level 9 of 12',
-    'Time, money, Level 1 of 12',
+    'Time and money, Level 1 of 12',
   ]);
 });
 

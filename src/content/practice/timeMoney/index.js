@@ -20,7 +20,7 @@ import {
 
 export const TIME_MONEY_LADDER = defineLadder({
   id: 'time-money',
-  title: ['時間和金錢', 'Time, money'],
+  title: ['時間和金錢', 'Time and money'],
   illustration: 'subject_time_money',
   backdrop: 'backdrop_promenade',
   levels: [
