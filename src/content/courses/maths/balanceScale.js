@@ -67,7 +67,7 @@ function createComparisonQuestions({ stage, random }) {
       },
       promptAudio: createCantoneseClip(
         `將兩樣嘢放上天平，睇吓邊樣${word}啲？`,
-        readings,
+        { ...readings, 上: 'soeng5' },
       ),
       successAudio: [
         createWordChoice(answerId).audio,

@@ -205,7 +205,8 @@ function createTangramQuestions({ stage, random }) {
         ...measurePolygon(outline),
         outline,
         canTurn: true,
-        requiredCount: shapeIds.length,
+        // A child who is stuck can confirm an unfinished tangram, which leads to the hint.
+        requiredCount: 1,
         pieces: createPieces(
           solution.map(({ position }) => position),
           turnedCount,

@@ -8,7 +8,7 @@ export const TRAY_FRAME = { x: 0, y: 246, width: 320, height: 132 };
 
 const GROUND_Y = 225;
 const MAXIMUM_SKYLINE = { width: 288, height: 210, unit: 66 };
-const TRAY_PADDING = 8;
+const TRAY_PADDING = 12;
 
 /** Returns the largest scale at which `piece` fits in `frame`, in every turn if `canTurn`. */
 function getFittedUnit(piece, frame, canTurn) {
