@@ -1,1 +1,1 @@
-export const chineseGames = {};
+export const chineseGames = { emptySlot: 'Empty space' };

@@ -1,1 +1,8 @@
-export const CHINESE_INTERACTIONS = {};
+export const CHINESE_INTERACTIONS = {
+  composeCharacters: () => require('./ComposeCharacters').ComposeCharacters,
+  composeWords: () => require('./ComposeWords').ComposeWords,
+  matchPictograph: () =>
+    require('./ComposeCharacters/MatchPictograph').MatchPictograph,
+  recogniseCharacters: () =>
+    require('./RecogniseCharacters').RecogniseCharacters,
+};
