@@ -1,1 +1,23 @@
-export const artToys = {};
+export const artToys = {
+  done: 'Finished',
+  keepGoing: 'Keep going',
+  anotherPicture: 'Another picture',
+  lovelyPicture: 'What a lovely picture!',
+  paper: 'Drawing paper',
+  newPaper: 'New paper',
+  picture: 'Picture {{number}}',
+  pictureCount: '{{used}} of {{total}} pictures',
+  emptyGallery: 'Your pictures will be kept here.',
+  galleryFull:
+    'Your sketchbook is full. Throw a picture away to get new paper.',
+  pickToDiscard: 'Which picture will you throw away?',
+  discardTitle: 'Throw this picture away?',
+  discard: 'Throw away',
+  keep: 'Keep it',
+  paperNearlyFull: 'This paper is nearly full',
+  paperFull: 'This paper is full!',
+  readErrorTitle: 'That would not open',
+  readErrorMessage: 'Your pictures have not been changed. Try again.',
+  jigsawStart: 'Put each piece in its place!',
+  jigsawFinish: 'You did it!',
+};

@@ -1,1 +1,22 @@
-export const artToys = {};
+export const artToys = {
+  done: '完成',
+  keepGoing: '繼續畫',
+  anotherPicture: '另一幅圖畫',
+  lovelyPicture: '這幅畫真漂亮！',
+  paper: '畫紙',
+  newPaper: '新畫紙',
+  picture: '第 {{number}} 幅畫',
+  pictureCount: '{{used}} / {{total}} 幅畫',
+  emptyGallery: '你的圖畫會保存在這裏。',
+  galleryFull: '畫簿滿了。丟掉一幅畫，才可以拿新畫紙。',
+  pickToDiscard: '你想丟掉哪一幅畫？',
+  discardTitle: '要丟掉這幅畫嗎？',
+  discard: '丟掉',
+  keep: '留下',
+  paperNearlyFull: '這張紙快畫滿了',
+  paperFull: '這張紙畫滿了！',
+  readErrorTitle: '未能打開圖畫',
+  readErrorMessage: '你的圖畫沒有改動，請再試一次。',
+  jigsawStart: '把砌圖放到正確的位置！',
+  jigsawFinish: '砌好了！',
+};

@@ -9,7 +9,8 @@ import { ConfirmDialog } from '../../../components/shared/ConfirmDialog';
 import { PillButton } from '../../../components/shared/PillButton';
 import { TONES } from '../../../config/theme';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
-import { deleteProfile, updateProfile } from '../../../state/profilesSlice';
+import { deleteProfileData } from '../../../state/deleteProfileData';
+import { updateProfile } from '../../../state/profilesSlice';
 import { selectProfiles } from '../../../state/selectors/profileSelectors';
 
 /** Edits the profile `profileId`, or adds one when that parameter is absent. */
@@ -36,7 +37,7 @@ export function ProfileEditorScreen({ route }) {
 
   const confirmDelete = () => {
     discard.leaveScreen();
-    dispatch(deleteProfile(profile.id));
+    dispatch(deleteProfileData(profile.id));
   };
 
   return (

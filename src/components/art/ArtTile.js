@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../shared/AppText';
+import { RaisedButton } from '../shared/RaisedButton';
+
+const BORDER_WIDTH = 6;
+const LONG_TITLE_LENGTH = 12;
+
+/** A menu card that is all picture, over an optional `title`. `renderPicture(width)` draws it. */
+export function ArtTile({ width, title, renderPicture, ...buttonProps }) {
+  return (
+    <RaisedButton
+      label={title}
+      radius={20}
+      style={{ width }}
+      faceStyle={styles.face}
+      {...buttonProps}
+    >
+      <View style={styles.picture}>
+        {renderPicture(width - 2 * BORDER_WIDTH)}
+      </View>
+      {title && (
+        <View style={styles.title}>
+          <AppText
+            isBold
+            size={width * (title.length > LONG_TITLE_LENGTH ? 0.105 : 0.125)}
+            align="center"
+          >
+            {title}
+          </AppText>
+        </View>
+      )}
+    </RaisedButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { padding: BORDER_WIDTH },
+  picture: { overflow: 'hidden', borderRadius: 14, pointerEvents: 'none' },
+  title: { flexGrow: 1, justifyContent: 'center', paddingTop: 4 },
+});

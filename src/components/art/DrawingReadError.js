@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { TONES } from '../../config/theme';
+import { DRAWING_TOY } from '../../content/playZone/artToys';
+import { useSpeechOnFocus } from '../../hooks/useAudio';
+import { DinoMessage } from '../shared/DinoMessage';
+import { IconButton } from '../shared/IconButton';
+
+export function DrawingReadError({ onRetry }) {
+  const { t } = useTranslation();
+  useSpeechOnFocus(DRAWING_TOY.speech.readError);
+  return (
+    <DinoMessage
+      testID="drawing-read-error"
+      pose="oops"
+      title={t('artToys.readErrorTitle')}
+      message={t('artToys.readErrorMessage')}
+    >
+      <IconButton
+        testID="retry"
+        icon="icon_replay"
+        label={t('common.retry')}
+        tone={TONES.action}
+        onPress={onRetry}
+      />
+    </DinoMessage>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../../components/shared/AppText';
+import { Illustration } from '../../../../components/shared/Illustration';
+import { PALETTE, RADII, SOFT_SHADOW } from '../../../../config/theme';
+
+/** The string `artToys.<noticeKey>` at the top of the paper. */
+export function PaperNotice({ noticeKey }) {
+  const { t } = useTranslation();
+  return (
+    <View testID={`notice-${noticeKey}`} style={styles.notice}>
+      <Illustration id="dino_think" size={40} />
+      <AppText isBold>{t(`artToys.${noticeKey}`)}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    ...SOFT_SHADOW,
+    position: 'absolute',
+    top: 8,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingVertical: 2,
+    paddingHorizontal: 14,
+    borderRadius: RADII.pill,
+    backgroundColor: PALETTE.yellow200,
+    pointerEvents: 'none',
+  },
+});
