@@ -4,11 +4,11 @@ import { hasSubscription, loadStore, storeSample } from '../../dev/samples';
 import { createNavigationState } from '../../dev/samples/createNavigationState';
 import { createBillingStandIns } from '../../dev/standIns/billingStandIns';
 import { createMemoryStorage } from '../../dev/standIns/createMemoryStorage';
+import { createDocumentStandIns } from '../../dev/standIns/documentStandIns';
 import { App } from '../../src/App';
 import { AUDIO_MANIFEST } from '../../src/assets/audioManifest';
 import { createAudioService } from '../../src/services/AudioService/createAudioService';
 import { createSeededRandom } from '../../src/utils/random';
-import { createDocumentStandIns } from './documentStandIns';
 
 const STORAGE_FLUSH_MS = 100;
 
@@ -38,7 +38,7 @@ export function createTestServices(overrides) {
     MediaView: View,
     spokenKeys: [],
     ...createBillingStandIns({}),
-    ...createDocumentStandIns(),
+    ...createDocumentStandIns({ documents: 'recorded' }),
     ...overrides,
   };
   let lastSpeech = null;
