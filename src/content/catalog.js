@@ -5,6 +5,7 @@ import { COURSE_GAMES } from './courses';
 import { getContentIdOfQuestion } from './defineQuestionSet';
 import { INTERVIEW_ITEMS } from './interview';
 import { PRACTICE_ITEMS } from './practice';
+import { SCHOOL_WORD_ITEMS } from './schoolWords';
 import { ENGLISH_STORY_ITEMS } from './stories/english';
 
 export const getContentItems = once(() => [
@@ -17,7 +18,10 @@ export const getContentItems = once(() => [
   ...ENGLISH_STORY_ITEMS,
 ]);
 
-const getItemsById = once(() => keyBy(getContentItems(), 'id'));
+// School word items belong to no chapter: they open by id and are never listed.
+const getItemsById = once(() =>
+  keyBy([...getContentItems(), ...SCHOOL_WORD_ITEMS], 'id'),
+);
 
 /** Returns the item with `contentId`, or undefined if this release has none. */
 export function findContentItem(contentId) {
