@@ -36,20 +36,24 @@ const flattenPath = memoize(path =>
         ...(command[0] === 'C' ? flattenCurve([start, ...points]) : points),
       );
     });
-    return polygon;
+    return polygon.map(([x, y]) => ({ x, y }));
   }),
 );
 
 /** The even-odd rule, with a ray to the right of the point. */
 function isInPolygon({ x, y }, polygon) {
-  const crossings = polygon.filter(([fromX, fromY], index) => {
-    const [toX, toY] = polygon[(index + 1) % polygon.length];
-    return (
-      fromY > y !== toY > y &&
-      x < fromX + ((y - fromY) * (toX - fromX)) / (toY - fromY)
-    );
+  let isInside = false;
+  let from = polygon[polygon.length - 1];
+  polygon.forEach(to => {
+    if (
+      from.y > y !== to.y > y &&
+      x < from.x + ((y - from.y) * (to.x - from.x)) / (to.y - from.y)
+    ) {
+      isInside = !isInside;
+    }
+    from = to;
   });
-  return crossings.length % 2 === 1;
+  return isInside;
 }
 
 export function getRegions(page) {

@@ -74,7 +74,7 @@ export const DOLPHIN_PAGE = {
     },
     {
       id: 'fish-tail',
-      path: 'M206 264L176 245C172.5 257.5 172.5 270.5 176 283Z',
+      path: 'M212 264L170 239C165.5 255.5 165.5 272.5 170 289Z',
     },
     {
       id: 'fish',

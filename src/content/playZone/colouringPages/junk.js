@@ -32,7 +32,7 @@ export const JUNK_PAGE = {
       path: 'M14 76C18.5 72 22.5 72.5 26 78C29.5 72.5 33.5 71.5 38 75',
     },
     { id: 'far-water', path: 'M-4 212L304 212L304 304L-4 304Z' },
-    { style: 'line', path: 'M156 16L156 220M66 96L66 220M246 106L246 210' },
+    { style: 'line', path: 'M156 16L156 220M66 96L66 220M246 96L246 210' },
     { style: 'ink', path: 'M156 10L180 16L156 23Z' },
     { id: 'front-sail-top', path: 'M68 92C44 100 28 120 20 146L84 142Z' },
     {
@@ -52,9 +52,9 @@ export const JUNK_PAGE = {
       id: 'main-sail-bottom',
       path: 'M109 152L216 152C210.5 165.5 210 178.5 214 192L104 188Z',
     },
-    { id: 'back-sail', path: 'M238 102C264 110 284 138 286 178L228 182Z' },
-    { style: 'line', path: 'M234 140L277 137' },
-    { id: 'cabin', path: 'M212 188L284 184L280 224L208 224Z' },
+    { id: 'back-sail', path: 'M238 92C264 100 284 128 286 168L228 172Z' },
+    { style: 'line', path: 'M234 130L277 127' },
+    { id: 'cabin', path: 'M216 182L286 178L280 224L212 224Z' },
     {
       id: 'deck',
       path: 'M16 200C80 216 150 208 196 206C209.5 211.5 239.5 212 286 208L278 242L34 242Z',
