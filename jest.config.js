@@ -16,7 +16,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   // Like the preset's images, these become `{ testUri }`, the file's path.
   transform: {
-    '\\.(mp3|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
     `node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

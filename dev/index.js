@@ -21,6 +21,7 @@ const query = Object.fromEntries(new URLSearchParams(location.search));
 async function startPreview() {
   const services = {
     audio: createAudioService(query.audio === 'missing' ? {} : AUDIO_MANIFEST),
+    audioDirectoryUri: '/assets/src/assets/audio',
     // A sample lives in memory, so it never replaces what the browser has saved.
     storage: query.sample
       ? createMemoryStorage()

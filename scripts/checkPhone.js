@@ -2,6 +2,7 @@
 const fs = require('node:fs');
 const path = require('node:path');
 const { dependencies } = require('../package.json');
+const { AUDIO_DIRECTORY } = require('./audio/manifest');
 const {
   listBundledPackages,
   readShippedNotices,
@@ -38,10 +39,11 @@ async function checkPlatform(platform, cliConfig) {
   const bytecodeBytes = await compileBytecode(bundlePath);
   const assetBytes =
     measureDirectoryBytes(assetsDirectory) +
+    measureDirectoryBytes(AUDIO_DIRECTORY) +
     measureDirectoryBytes(FONTS_DIRECTORY);
   console.log(
     `${platform}: ${modulePaths.length} modules, ${NATIVE_PACKAGE_NAMES.length} native packages, ` +
-      `bytecode ${formatMegabytes(bytecodeBytes)}, assets and fonts ${formatMegabytes(assetBytes)}`,
+      `bytecode ${formatMegabytes(bytecodeBytes)}, pictures, audio and fonts ${formatMegabytes(assetBytes)}`,
   );
   return [
     ...findBundleProblems({ modulePaths, bytecodeBytes, assetBytes }),

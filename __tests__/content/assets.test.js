@@ -61,7 +61,7 @@ describe('rendered illustrations (npm run build:illustrations)', () => {
 });
 
 test('asset names stay unique when Android flattens their paths', () => {
-  const assetPaths = glob.sync('**/*.{mp3,png,webp}', {
+  const assetPaths = glob.sync('**/*.{png,webp}', {
     cwd: SOURCE_DIRECTORY,
   });
   expect(findCollisions(assetPaths, getAndroidResourceName)).toEqual([]);

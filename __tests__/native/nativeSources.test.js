@@ -80,3 +80,13 @@ test('both native projects register the module', () => {
   expect(xcodeProject).toContain('/* DinoBilling.swift in Sources */,');
   expect(xcodeProject).toContain('/* DinoBilling.m in Sources */,');
 });
+
+test('both native projects ship the audio directory', () => {
+  const xcodeProject = readSource('ios/DinoSteps.xcodeproj/project.pbxproj');
+
+  expect(readSource('android/app/build.gradle')).toContain('"audio/**"');
+  expect(xcodeProject).toMatch(
+    /= folder; name = audio; path = \.\.\/src\/assets\/audio;/,
+  );
+  expect(xcodeProject).toContain('/* audio in Resources */,');
+});

@@ -31,6 +31,7 @@ export function advanceTime(durationMs) {
 export function createTestServices(overrides) {
   const services = {
     audio: createAudioService(AUDIO_MANIFEST),
+    audioDirectoryUri: 'audio',
     storage: createMemoryStorage(),
     getTime: () => Date.now(),
     random: createSeededRandom('test'),

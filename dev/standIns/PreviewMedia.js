@@ -1,5 +1,4 @@
 import Video from 'react-native-video';
-import { getAssetByID } from 'react-native-web/dist/modules/AssetRegistry';
 
 // The browser build never handles the promise of play(), which rejects when a
 // clip is cut short or when the page has not been touched yet.
@@ -10,14 +9,7 @@ window.addEventListener('unhandledrejection', event => {
   }
 });
 
-/** Adapts to react-native-video's browser build, which needs a URL and a volume from 0 to 100. */
-export function PreviewMedia({ source, volume, ...videoProps }) {
-  const { httpServerLocation, name, type } = getAssetByID(source.uri);
-  return (
-    <Video
-      source={{ uri: `${httpServerLocation}/${name}.${type}` }}
-      volume={volume * 100}
-      {...videoProps}
-    />
-  );
+/** Adapts to react-native-video's browser build, whose volume runs from 0 to 100. */
+export function PreviewMedia({ volume, ...videoProps }) {
+  return <Video volume={volume * 100} {...videoProps} />;
 }

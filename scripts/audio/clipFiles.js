@@ -8,7 +8,7 @@ const VOICE_PREFIXES = {
   phoneme: 'ph',
   effect: 'fx',
 };
-// Metro lists a directory once per asset in it, so about 50 clips share one.
+// About 50 clips share a directory.
 const DIRECTORY_COUNT = 128;
 
 /** Returns the file name of `clip` without its extension, such as 'yue_3fa85f64c1d2'. */

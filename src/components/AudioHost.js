@@ -8,7 +8,7 @@ import { selectVolumeLevel } from '../state/selectors/appSelectors';
 
 /** Renders one invisible player for each busy channel of the audio service. */
 export function AudioHost() {
-  const { audio, MediaView } = useServices();
+  const { audio, audioDirectoryUri, MediaView } = useServices();
   const channels = useSyncExternalStore(audio.subscribe, audio.getChannels);
   const volume = useSelector(selectVolumeLevel) / MAXIMUM_VOLUME_LEVEL;
   const isAppActive = useIsAppActive();
@@ -23,7 +23,7 @@ export function AudioHost() {
           // A new key restarts a clip that is played twice in a row.
           key={playback.id}
           testID={`audio-${channelName}`}
-          source={{ uri: playback.asset }}
+          source={{ uri: `${audioDirectoryUri}/${playback.path}` }}
           volume={volume}
           ignoreSilentSwitch="ignore"
           // On Android the channels would otherwise take audio focus from each other.

@@ -1,5 +1,6 @@
+import { MainBundlePath } from '@dr.pogodin/react-native-fs';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { NativeModules } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import Video from 'react-native-video';
 import { AUDIO_MANIFEST } from '../assets/audioManifest';
@@ -13,6 +14,12 @@ export function createServices() {
   const storage = createAsyncStorage('dino-steps');
   return {
     audio: createAudioService(AUDIO_MANIFEST),
+    // Each native project ships src/assets/audio whole. As Metro assets, the
+    // thousands of clips would each be a module to define at every launch.
+    audioDirectoryUri: Platform.select({
+      android: 'file:///android_asset/audio',
+      ios: `file://${MainBundlePath}/audio`,
+    }),
     billing: createStoreBilling({
       nativeModule: NativeModules.DinoBilling,
       storage,

@@ -5,7 +5,7 @@ const END_TIMEOUT_MARGIN_MS = 600;
 
 /**
  * Decides what plays on the two channels, `speech` and `effect`, which
- * AudioHost renders. `manifest` maps a clip key to `[durationMs, loadAsset]`.
+ * AudioHost renders. `manifest` maps a clip key to `[durationMs, path]`.
  */
 export function createAudioService(manifest) {
   const listeners = new Set();
@@ -29,9 +29,9 @@ export function createAudioService(manifest) {
 
   function createPlayback(clip, onEnd) {
     const key = getClipKey(clip);
-    const [, loadAsset] = manifest[key];
+    const [, path] = manifest[key];
     playbackCount += 1;
-    return { id: playbackCount, key, asset: loadAsset(), onEnd };
+    return { id: playbackCount, key, path, onEnd };
   }
 
   function endSpeech(isComplete) {

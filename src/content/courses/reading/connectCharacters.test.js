@@ -12,7 +12,7 @@ const CHARACTERS_BY_PICTURE = {
 // prettier-ignore
 const ACCEPTED_MEASURE_WORDS = {
   cat: '隻頭', bird: '隻', butterfly: '隻', book: '本冊部', flower: '朵枝棵', coat: '件', shirt: '件', fish: '條尾', rainbow: '條道', towel: '條塊張',
-  pencil: '枝', crayon: '枝', paper: '張頁', bed: '張', map: '張幅', aeroplane: '架部', helicopter: '架部', rice: '碗', tong_yuen: '碗粒', cap: '頂', sun_hat: '頂',
+  pencil: '枝', crayon: '枝', paper: '張頁', bed: '張', map: '張幅', aeroplane: '架部', helicopter: '架部', rice: '碗', tong_yuen: '碗粒', lamp: '盞',
   umbrella: '把', comb: '把隻', ruler: '把枝', mountain: '座個', gloves: '對雙隻', slippers: '對雙隻', socks: '對雙隻', tree: '棵樖', water: '杯枝', juice: '杯枝盒',
 };
 

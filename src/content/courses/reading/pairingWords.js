@@ -28,6 +28,6 @@ export const TWO_CHARACTER_WORD_IDS_BY_STAGE = [
 // prettier-ignore
 export const MEASURE_WORDS_BY_STAGE = [
   [['隻', 'zek3', ['cat', 'bird', 'butterfly']], ['本', 'bun2', ['book']], ['朵', 'do2', ['flower']], ['件', 'gin6', ['coat', 'shirt']], ['條', 'tiu4', ['fish', 'rainbow', 'towel']]],
-  [['枝', 'zi1', ['pencil', 'crayon']], ['張', 'zoeng1', ['paper', 'bed', 'map']], ['架', 'gaa3', ['aeroplane', 'helicopter']], ['碗', 'wun2', ['rice', 'tong_yuen']], ['頂', 'deng2', ['cap', 'sun_hat']]],
+  [['枝', 'zi1', ['pencil', 'crayon']], ['張', 'zoeng1', ['paper', 'bed', 'map']], ['架', 'gaa3', ['aeroplane', 'helicopter']], ['碗', 'wun2', ['rice', 'tong_yuen']], ['盞', 'zaan2', ['lamp']]],
   [['把', 'baa2', ['umbrella', 'comb', 'ruler']], ['座', 'zo6', ['mountain']], ['對', 'deoi3', ['gloves', 'slippers', 'socks']], ['棵', 'fo2', ['tree']], ['杯', 'bui1', ['water', 'juice']]],
 ];
