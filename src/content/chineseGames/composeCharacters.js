@@ -28,7 +28,7 @@ const PROMPTS = {
     promptAudio: createCantoneseClip('呢個字唔見咗一邊，幫手搵返吖。'),
   },
   allGaps: {
-    prompt: { zhHant: '找出部件，拼成這個字。', en: 'Find the parts that make this character.' },
+    prompt: { zhHant: '找出各部件，拼成這個字。', en: 'Find the parts that make this character.' },
     promptAudio: createCantoneseClip('搵齊啲部件，砌出呢個字吖。'),
   },
 };

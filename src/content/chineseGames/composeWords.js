@@ -18,7 +18,7 @@ const PROMPTS = {
     promptAudio: createCantoneseClip('仲差一個字就開得車喇，搵吓吖。'),
   },
   allGaps: {
-    prompt: { zhHant: '把字順序放上火車，組成詞語。', en: 'Load the characters in order to make the word.' },
+    prompt: { zhHant: '請把字排好，組成詞語。', en: 'Load the characters in order to make the word.' },
     promptAudio: createCantoneseClip('將啲字排好，砌出呢個詞語吖。'),
   },
 };

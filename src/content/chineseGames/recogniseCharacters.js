@@ -48,7 +48,7 @@ function createFishingQuestions({ classLevel, stage, choiceCount, random }) {
     return {
       key: target.id,
       prompt: {
-        zhHant: '聽一聽，釣起這個字。',
+        zhHant: '細心聽一聽，釣起這個字。',
         en: 'Listen, then catch that character.',
       },
       fallbackPrompt: {

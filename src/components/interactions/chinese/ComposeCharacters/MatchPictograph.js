@@ -11,7 +11,7 @@ import { Workshop, useWorkshopProgress } from './Workshop';
 import { GLYPH_FRAME, SIDE_FRAME, layOutBench } from './workshopLayout';
 
 const MORPH_DURATION_MS = 1600;
-const GLYPH_SIZE = 112;
+const GLYPH_SIZE = 128;
 
 /** One of the three forms on the board. It shows while `morph` is within 1 of `step`. */
 function MorphLayer({ step, morph, progress, children }) {

@@ -63,9 +63,7 @@ export function RecogniseCharacters({ question, feedback, onAnswer }) {
         />
       ))}
       {(feedback.isGuideVisible || feedback.isHintVisible) && (
-        <GuideHand
-          points={[{ x: answerCenter.x + 22, y: answerCenter.y + 22 }]}
-        />
+        <GuideHand points={[{ x: answerCenter.x + 36, y: answerCenter.y }]} />
       )}
       {isCorrect && <SparkleBurst center={answerCenter} />}
     </>

@@ -9,6 +9,11 @@ import { CharacterTile } from './CharacterTile';
 const TRAY_AREA = { x: 6, y: 296, width: 308, height: 78 };
 const TRAY_CENTER = getFrameCenter(TRAY_AREA);
 
+/** Returns a point low and right in `frame`, where the hand leaves its character visible. */
+function getGripPoint({ x, y, width, height }) {
+  return { x: x + width * 0.72, y: y + height * 0.56 };
+}
+
 function TrayTile({ choice, frame, hasJyutping, retryCount, ...pieceProps }) {
   const reactionStyle = useReactionStyle({ isCorrect: false, retryCount });
   return (
@@ -81,9 +86,7 @@ export function TileTray({
           ),
       )}
       {hasHand && (
-        <GuideHand
-          points={[expectedFrame, emptyGap.frame].map(getFrameCenter)}
-        />
+        <GuideHand points={[expectedFrame, emptyGap.frame].map(getGripPoint)} />
       )}
     </>
   );
