@@ -14,6 +14,8 @@ const PARENT_ROUTE_NAMES = [
   ROUTES.licences,
   ROUTES.subscription,
   ROUTES.legalDocument,
+  ROUTES.reportCard,
+  ROUTES.certificate,
 ];
 const LOCK_CARD = /^(ask-grown-up|play-earlier-first)$/;
 

@@ -2,12 +2,23 @@ import { getAssetByID } from 'react-native-web/dist/modules/AssetRegistry';
 import { ILLUSTRATION_LOADERS } from '../../src/assets/illustrationManifest';
 import { embedAssets } from '../../src/services/DocumentService/documentHtml';
 
+async function fetchDataUrl(path) {
+  const blob = await (await fetch(path)).blob();
+  return new Promise(resolve => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result);
+    reader.readAsDataURL(blob);
+  });
+}
+
 const PREVIEW_ASSET_LOADERS = {
   font: fontFamily =>
-    `${location.origin}/assets/src/assets/fonts/${fontFamily}.ttf`,
+    fetchDataUrl(`/assets/src/assets/fonts/${fontFamily}.ttf`),
   illustration: id => {
-    const asset = getAssetByID(ILLUSTRATION_LOADERS[id]());
-    return `${location.origin}${asset.httpServerLocation}/${asset.name}.${asset.type}`;
+    const { httpServerLocation, name, type } = getAssetByID(
+      ILLUSTRATION_LOADERS[id](),
+    );
+    return fetchDataUrl(`${httpServerLocation}/${name}.${type}`);
   },
 };
 
