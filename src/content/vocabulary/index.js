@@ -14,6 +14,7 @@ import { HOME_WORDS } from './home';
 import { LANDMARKS_WORDS } from './landmarks';
 import { NATURE_WORDS } from './nature';
 import { NUMBERS_WORDS } from './numbers';
+import { PAIR_WORDS } from './pairWords';
 import { PHONICS_WORDS } from './phonics';
 import { COMPOUNDS_WORDS } from './compounds';
 import { RECYCLING_WORDS } from './recycling';
@@ -49,6 +50,7 @@ export const WORDS = [
   ...BODY_WORDS,
   ...COMPOUNDS_WORDS,
   ...PHONICS_WORDS,
+  ...PAIR_WORDS,
 ];
 
 const WORDS_BY_ID = keyBy(WORDS, 'id');

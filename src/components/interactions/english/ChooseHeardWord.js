@@ -1,0 +1,120 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FONTS } from '../../../config/fonts';
+import { COLORS } from '../../../config/theme';
+import { getWord } from '../../../content/vocabulary';
+import { useAudio } from '../../../hooks/useAudio';
+import {
+  createCenteredFrame,
+  getFrameCenter,
+  layOutGrid,
+} from '../../../utils/frames';
+import { AppText } from '../../shared/AppText';
+import { Illustration } from '../../shared/Illustration';
+import { TapTarget } from '../../shared/TapTarget';
+import { CheeringImage } from '../../stage/CheeringImage';
+import { ChoiceGroup } from '../../stage/ChoiceGroup';
+import { GuideHand } from '../../stage/GuideHand';
+import { SparkleBurst } from '../../stage/SparkleBurst';
+import { StageButton } from '../../stage/StageButton';
+import { useStage } from '../../stage/StageContext';
+import { StageView } from '../../stage/StageView';
+import { usePairIntroduction } from './usePairIntroduction';
+import { WordButton } from './WordButton';
+
+const RADIO_FRAME = { x: 100, y: 0, width: 120, height: 120 };
+const CARD_GRID = {
+  area: { x: 10, y: 132, width: 300, height: 180 },
+  gap: 16,
+  maximumWidth: 142,
+  maximumHeight: 180,
+};
+const CARD_FRAMES = layOutGrid({ ...CARD_GRID, count: 2 });
+const DETAILS_CENTER_Y = 350;
+const HALO_WIDTH = 14;
+
+/** Minimal-pair listening: tap the picture of the word that is heard. The response is its word id. */
+export function ChooseHeardWord({ question, feedback, onAnswer }) {
+  const { t } = useTranslation();
+  const { scale } = useStage();
+  const { speakClips } = useAudio();
+  const { isIntroducing, namedId, skipIntroduction } =
+    usePairIntroduction(question);
+  const words = question.choices.map(({ id }) => getWord(id));
+  const centers = CARD_FRAMES.map(getFrameCenter);
+  const getCenter = wordId =>
+    centers[words.findIndex(({ id }) => id === wordId)];
+
+  return (
+    <>
+      <CheeringImage
+        id="listening_radio"
+        frame={RADIO_FRAME}
+        isCheering={feedback.isCorrect}
+      />
+      <StageButton
+        testID="replay-word"
+        label={t('common.listen')}
+        frame={RADIO_FRAME}
+        onPress={() => speakClips(question.targetAudio)}
+      />
+      {namedId && (
+        <StageView
+          testID={`named-${namedId}`}
+          frame={createCenteredFrame(
+            getCenter(namedId),
+            CARD_GRID.maximumWidth + HALO_WIDTH,
+            CARD_GRID.maximumHeight + HALO_WIDTH,
+          )}
+          style={[styles.halo, { borderRadius: 34 * scale }]}
+        />
+      )}
+      <ChoiceGroup
+        question={question}
+        feedback={feedback}
+        onAnswer={onAnswer}
+        {...CARD_GRID}
+        renderFace={({ illustration, label }) => (
+          <>
+            <Illustration id={illustration} size={118 * scale} />
+            <AppText fontFamily={FONTS.taughtLatinBold} size={30 * scale}>
+              {label.en}
+            </AppText>
+          </>
+        )}
+      />
+      {words.map((word, index) => (
+        <WordButton
+          key={word.id}
+          word={word}
+          text={`/${word.ipa}/`}
+          frame={createCenteredFrame(
+            { x: centers[index].x, y: DETAILS_CENTER_Y },
+            116,
+            52,
+          )}
+        />
+      ))}
+      {namedId && <GuideHand key={namedId} points={[getCenter(namedId)]} />}
+      {feedback.isGuideVisible && !isIntroducing && (
+        <GuideHand points={centers} />
+      )}
+      {feedback.isCorrect && (
+        <SparkleBurst center={getCenter(question.answer.value)} />
+      )}
+      {isIntroducing && (
+        <TapTarget
+          testID="show-answers"
+          label={t('player.showAnswers')}
+          style={StyleSheet.absoluteFill}
+          pressedScale={1}
+          onPress={skipIntroduction}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  halo: { backgroundColor: COLORS.colorAccent },
+});
