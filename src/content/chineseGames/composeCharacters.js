@@ -25,7 +25,7 @@ const PROMPTS = {
   },
   oneGap: {
     prompt: { zhHant: '這個字少了哪一部分？', en: 'Which part of the character is missing?' },
-    promptAudio: createCantoneseClip('呢個字唔見咗一邊，幫手搵返吖。'),
+    promptAudio: createCantoneseClip('呢個字唔見咗一邊，幫手搵返吖。', { 返: 'faan1' }),
   },
   allGaps: {
     prompt: { zhHant: '找出各部件，拼成這個字。', en: 'Find the parts that make this character.' },
@@ -35,12 +35,12 @@ const PROMPTS = {
 
 function createComponentChoice(char) {
   if (char in RADICALS) {
-    const { name } = RADICALS[char];
+    const { name, readings } = RADICALS[char];
     return {
       id: char,
       chinese: char,
       label: name,
-      audio: createCantoneseClip(name.zhHant),
+      audio: createCantoneseClip(name.zhHant, readings),
     };
   }
   return createCharacterChoice(char, EXTRA_CHARACTERS[char]?.[0]);

@@ -15,7 +15,7 @@ export const RADICALS = {
   亻: { strokeCount: 2, name: { zhHant: '企人邊', en: 'person radical' } },
   氵: { strokeCount: 3, name: { zhHant: '三點水', en: 'water radical' } },
   扌: { strokeCount: 3, name: { zhHant: '剔手邊', en: 'hand radical' } },
-  宀: { strokeCount: 3, name: { zhHant: '寶蓋頭', en: 'roof radical' } },
+  宀: { strokeCount: 3, name: { zhHant: '寶蓋頭', en: 'roof radical' }, readings: { 頭: 'tau4' } },
   虫: { strokeCount: 6, name: { zhHant: '蟲字邊', en: 'insect radical' } },
 };
 
