@@ -5,6 +5,7 @@ import { ILLUSTRATION_LOADERS } from '../../src/assets/illustrationManifest';
 import { INTERACTION_LOADERS } from '../../src/components/interactions';
 import { CLASS_LEVELS } from '../../src/config/constants';
 import {
+  findContentItem,
   findQuestion,
   getContentItems,
   getQuestions,
@@ -53,6 +54,10 @@ test('content, question and word ids are unique', () => {
   [ITEMS, QUESTIONS, WORDS].forEach(records => {
     expect(findRepeats(records.map(({ id }) => id))).toEqual([]);
   });
+});
+
+test('every item is found by its id', () => {
+  expect(ITEMS.filter(item => findContentItem(item.id) !== item)).toEqual([]);
 });
 
 test('every item opens a registered route', () => {

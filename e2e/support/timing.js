@@ -1,0 +1,115 @@
+/* Measurements inside the page, for the benchmarks. */
+const { dispatchTouch, getCenter } = require('./gestures');
+
+const PHONE_CPU_SLOWDOWN = 4;
+
+function getPercentile(values, percentile) {
+  const sorted = [...values].sort((first, second) => first - second);
+  return sorted[Math.ceil((percentile / 100) * sorted.length) - 1];
+}
+
+const getMedian = values => getPercentile(values, 50);
+const roundFigure = value => Math.round(value * 100) / 100;
+
+async function slowDownCpu(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', {
+    rate: PHONE_CPU_SLOWDOWN,
+  });
+}
+
+/**
+ * Runs in the page. Resolves the time from the next `eventName` to the end of
+ * the first frame in which the page has changed, or has gained `selector`.
+ */
+function watchNextFrame({ eventName, selector }) {
+  window.frameDelay = new Promise(resolve => {
+    const listen = event => {
+      const observer = new MutationObserver(() => {
+        if (!selector || document.querySelector(selector)) {
+          observer.disconnect();
+          // A timeout set in a frame callback runs once that frame has been painted.
+          requestAnimationFrame(() =>
+            setTimeout(() => resolve(performance.now() - event.timeStamp)),
+          );
+        }
+      });
+      const root = selector
+        ? document.body
+        : event.target.closest('[role="button"]');
+      observer.observe(root, {
+        subtree: true,
+        childList: true,
+        attributes: true,
+      });
+    };
+    window.addEventListener(eventName, listen, { capture: true, once: true });
+  });
+}
+
+async function measureTouch(page, point, watchOptions) {
+  await page.evaluate(watchNextFrame, watchOptions);
+  await dispatchTouch(page, 'touchStart', [point]);
+  const pressDelay = watchOptions.selector
+    ? null
+    : await page.evaluate(() => window.frameDelay);
+  await dispatchTouch(page, 'touchEnd', []);
+  return pressDelay ?? page.evaluate(() => window.frameDelay);
+}
+
+/** Returns the time from touching the button at `point` to the frame that shows the press. */
+function measurePressFeedback(page, point) {
+  return measureTouch(page, point, { eventName: 'pointerdown' });
+}
+
+/** Returns the time from releasing `testId` to the frame that shows `selector`. */
+async function measureTapUntil(page, testId, selector) {
+  return measureTouch(page, await getCenter(page, testId), {
+    eventName: 'pointerup',
+    selector,
+  });
+}
+
+/** An init script: sets `window.launchMs` to the time from the bundle's first statement to Home's first frame. */
+function watchLaunch() {
+  const observer = new MutationObserver(() => {
+    if (document.querySelector('[data-testid="home"]')) {
+      observer.disconnect();
+      requestAnimationFrame(() =>
+        setTimeout(() => {
+          window.launchMs = Date.now() - window.__BUNDLE_START_TIME__;
+        }),
+      );
+    }
+  });
+  observer.observe(document, { subtree: true, childList: true });
+}
+
+async function readLaunchMs(page) {
+  return (await page.waitForFunction(() => window.launchMs)).jsonValue();
+}
+
+/** Runs each of `measurers` `runCount` times, interleaved so that noise hits all alike. Returns their results by name. */
+async function measureInterleaved(measurers, runCount) {
+  const results = Object.fromEntries(
+    Object.keys(measurers).map(name => [name, []]),
+  );
+  for (let run = 0; run < runCount; run += 1) {
+    for (const [name, measure] of Object.entries(measurers)) {
+      results[name].push(await measure());
+    }
+  }
+  return results;
+}
+
+module.exports = {
+  getMedian,
+  getPercentile,
+  measureInterleaved,
+  measurePressFeedback,
+  measureTapUntil,
+  readLaunchMs,
+  roundFigure,
+  slowDownCpu,
+  watchLaunch,
+};
