@@ -1,0 +1,114 @@
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ParentCard } from '../../../../components/parent/ParentCard';
+import { TextField } from '../../../../components/parent/TextField';
+import { AppText } from '../../../../components/shared/AppText';
+import { PillButton } from '../../../../components/shared/PillButton';
+import { TapTarget } from '../../../../components/shared/TapTarget';
+import {
+  COLORS,
+  FONT_SIZES,
+  TONES,
+  TOUCH_TARGETS,
+} from '../../../../config/theme';
+import { MAXIMUM_SCHOOL_WORD_COUNT } from '../../../../domain/schoolWords';
+
+/** The text field of `draft`, a result of useWordListDraft, with its buttons. */
+export function WordListEditor({ draft }) {
+  const { t } = useTranslation();
+  const counts = {
+    total: draft.entries.length,
+    maximum: MAXIMUM_SCHOOL_WORD_COUNT,
+    excess: draft.entries.length - MAXIMUM_SCHOOL_WORD_COUNT,
+  };
+
+  const saveList = () => {
+    Keyboard.dismiss();
+    draft.saveList();
+  };
+
+  return (
+    <ParentCard
+      title={t('schoolWords.list.field')}
+      caption={t('schoolWords.list.fieldCaption')}
+    >
+      <View>
+        <TextField
+          testID="word-list-input"
+          label={t('schoolWords.list.field')}
+          placeholder={t('schoolWords.list.placeholder')}
+          error={
+            draft.isOverLimit
+              ? t('schoolWords.list.tooMany', counts)
+              : undefined
+          }
+          multiline
+          autoCapitalize="none"
+          value={draft.text}
+          onChangeText={draft.setText}
+          style={styles.input}
+        />
+        <View style={styles.footer}>
+          <AppText
+            testID="word-count"
+            size={FONT_SIZES.caption}
+            color={COLORS.textSecondary}
+          >
+            {t('schoolWords.wordCount', counts)}
+          </AppText>
+          {draft.text !== '' && (
+            <TapTarget
+              testID="clear-words"
+              label={t('schoolWords.list.clear')}
+              style={styles.clearButton}
+              onPress={() => draft.setText('')}
+            >
+              <AppText isBold color={COLORS.colorPrimary}>
+                {t('schoolWords.list.clear')}
+              </AppText>
+            </TapTarget>
+          )}
+        </View>
+      </View>
+      <PillButton
+        testID="open-vocabulary-picker"
+        icon="book"
+        label={t('schoolWords.picker.title')}
+        tone={TONES.surface}
+        onPress={draft.openPicker}
+      />
+      {draft.hasUnsavedChanges && (
+        <PillButton
+          testID="save-word-list"
+          label={t('common.save')}
+          isDisabled={draft.isOverLimit}
+          onPress={saveList}
+        />
+      )}
+    </ParentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    minHeight: 112,
+    maxHeight: 180,
+    paddingTop: 12,
+    paddingBottom: 12,
+    fontSize: FONT_SIZES.body,
+    textAlignVertical: 'top',
+  },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: TOUCH_TARGETS.parent,
+    marginBottom: -8,
+  },
+  clearButton: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGETS.parent,
+    paddingHorizontal: 12,
+  },
+});

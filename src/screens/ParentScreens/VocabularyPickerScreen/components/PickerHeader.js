@@ -1,0 +1,109 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { TextField } from '../../../../components/parent/TextField';
+import { AppText } from '../../../../components/shared/AppText';
+import { BackButton } from '../../../../components/shared/BackButton';
+import { Gradient } from '../../../../components/shared/Gradient';
+import { TapTarget } from '../../../../components/shared/TapTarget';
+import {
+  COLORS,
+  GRADIENTS,
+  MAXIMUM_CONTENT_WIDTH,
+  RADII,
+  SCREEN_MARGIN,
+  TOUCH_TARGETS,
+} from '../../../../config/theme';
+import { PICKER_TOPICS } from '../../../../content/schoolWords/topics';
+import { useLayout } from '../../../../hooks/useLayout';
+import { useLocalizedText } from '../../../../hooks/useLocalizedText';
+
+function TopicTab({ topic, isSelected, onSelect }) {
+  const { getText } = useLocalizedText();
+  return (
+    <TapTarget
+      testID={`topic-${topic.id}`}
+      role="tab"
+      aria-selected={isSelected}
+      label={getText(topic.title)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+      onPress={() => onSelect(topic)}
+    >
+      <AppText
+        isBold
+        color={isSelected ? COLORS.colorPrimaryDark : COLORS.textInverse}
+      >
+        {getText(topic.title)}
+      </AppText>
+    </TapTarget>
+  );
+}
+
+/** Back, the search field and the topics, which stay in view above the list. */
+export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
+  const { t } = useTranslation();
+  const { insets } = useLayout();
+  return (
+    <View style={[styles.header, { paddingTop: insets.top + 12 }]}>
+      <Gradient colors={GRADIENTS.header} style={StyleSheet.absoluteFill} />
+      <View style={styles.searchRow}>
+        <BackButton size={TOUCH_TARGETS.parent} />
+        <View style={styles.field}>
+          <TextField
+            testID="vocabulary-search"
+            label={t('schoolWords.picker.search')}
+            placeholder={t('schoolWords.picker.search')}
+            autoCapitalize="none"
+            enterKeyHint="search"
+            value={query}
+            onChangeText={onQueryChange}
+          />
+        </View>
+      </View>
+      <ScrollView
+        horizontal
+        role="tablist"
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.tabs}
+      >
+        {PICKER_TOPICS.map(option => (
+          <TopicTab
+            key={option.id}
+            topic={option}
+            isSelected={option === topic}
+            onSelect={onTopicSelect}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    gap: 10,
+    overflow: 'hidden',
+    paddingBottom: 12,
+    borderBottomLeftRadius: RADII.childCard,
+    borderBottomRightRadius: RADII.childCard,
+  },
+  searchRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: 12,
+    width: '100%',
+    maxWidth: MAXIMUM_CONTENT_WIDTH,
+    paddingHorizontal: SCREEN_MARGIN,
+  },
+  field: { flex: 1 },
+  tabs: { paddingHorizontal: SCREEN_MARGIN },
+  tab: {
+    justifyContent: 'center',
+    minHeight: TOUCH_TARGETS.parent,
+    paddingHorizontal: 16,
+    borderRadius: RADII.pill,
+  },
+  selectedTab: { backgroundColor: COLORS.surface },
+});
