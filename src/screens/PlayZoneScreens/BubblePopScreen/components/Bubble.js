@@ -1,0 +1,128 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
+import { useTimeout } from '../../../../components/actionToys/useTimeout';
+import { getButtonAccessibilityProps } from '../../../../components/shared/TapTarget';
+import { GuideHand } from '../../../../components/stage/GuideHand';
+import {
+  useFadeStyle,
+  useTimedValue,
+} from '../../../../components/stage/motion';
+import { SparkleBurst } from '../../../../components/stage/SparkleBurst';
+import { StageImage } from '../../../../components/stage/StageImage';
+import { getBubblePosition, getBubbleSize } from '../../../../domain/bubblePop';
+import { useLocalizedText } from '../../../../hooks/useLocalizedText';
+import { createCenteredFrame } from '../../../../utils/frames';
+
+const SHELL_ILLUSTRATIONS = [
+  'bubble_blue',
+  'bubble_pink',
+  'bubble_violet',
+  'bubble_green',
+];
+const INFLATE_SPRING = { duration: 600, dampingRatio: 0.55 };
+const BURST_DURATION_MS = 450;
+const POP_DURATION_MS = 1400;
+const WOBBLE_CYCLE_COUNT = 8;
+
+/** A drifting bubble that pops at touch-down. Each has its own gesture, so fingers do not compete. */
+export function Bubble({
+  bubble,
+  slotIndex,
+  cycle,
+  field,
+  hasGuide,
+  onPress,
+  onPopEnd,
+}) {
+  const { getText } = useLocalizedText();
+  const { id, word, isPopped } = bubble;
+  const size = getBubbleSize(field);
+  const center = { x: size / 2, y: size / 2 };
+  const inflation = useSharedValue(0);
+  const burst = useTimedValue(isPopped ? 1 : 0, BURST_DURATION_MS);
+  const shellStyle = useFadeStyle(isPopped ? 0 : 1, 80);
+
+  useEffect(() => {
+    inflation.set(withSpring(isPopped ? 1.1 : 1, INFLATE_SPRING));
+  }, [inflation, isPopped]);
+  useTimeout(isPopped, POP_DURATION_MS, onPopEnd);
+
+  const handlePress = useLatestCallback(() => {
+    if (!isPopped) {
+      onPress();
+    }
+  });
+  const tap = useTapGesture({
+    onBegin: () => {
+      'worklet';
+      scheduleOnRN(handlePress);
+    },
+  });
+
+  const driftStyle = useAnimatedStyle(() => {
+    const { x, y } = getBubblePosition(slotIndex, cycle.get(), field);
+    const wobble =
+      0.03 * Math.sin(2 * Math.PI * WOBBLE_CYCLE_COUNT * cycle.get() + id);
+    return {
+      transform: [
+        { translateX: x },
+        { translateY: y },
+        { scaleX: inflation.get() * (1 + wobble) },
+        { scaleY: inflation.get() * (1 - wobble) },
+      ],
+    };
+  });
+  const splashStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(burst.get(), [0, 0.05, 0.7, 1], [0, 1, 1, 0]),
+    transform: [{ scale: 0.9 + 0.8 * burst.get() }],
+  }));
+  const pictureStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: -0.25 * size * Math.sin(Math.PI * burst.get()) },
+      { scale: 1 + 0.35 * burst.get() },
+    ],
+  }));
+
+  return (
+    <GestureDetector gesture={tap}>
+      <Animated.View
+        {...getButtonAccessibilityProps(getText(word.label), handlePress)}
+        testID={`${isPopped ? 'popped' : 'bubble'}-${id}`}
+        style={[styles.bubble, { width: size, height: size }, driftStyle]}
+      >
+        <StageImage
+          id={SHELL_ILLUSTRATIONS[id % SHELL_ILLUSTRATIONS.length]}
+          frame={createCenteredFrame(center, size)}
+          style={shellStyle}
+        />
+        <StageImage
+          id="bubble_splash"
+          frame={createCenteredFrame(center, size)}
+          style={splashStyle}
+        />
+        <StageImage
+          id={word.illustration}
+          frame={createCenteredFrame(center, size * 0.68)}
+          style={pictureStyle}
+        />
+        {isPopped && <SparkleBurst center={center} radius={size * 0.8} />}
+        {hasGuide && (
+          <GuideHand points={[{ x: size * 0.65, y: size * 0.65 }]} />
+        )}
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  bubble: { position: 'absolute', top: 0, left: 0 },
+});

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StageTouchArea } from '../../../../components/stage/StageTouchArea';
+
+const STEERING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Steers to the lane under the finger. For screen readers it is a slider of three lanes. */
+export function SteeringArea({ road, driving: { lane, steerTo, endTouch } }) {
+  const { t } = useTranslation();
+  const { width, height, centerX, laneWidth } = road;
+  return (
+    <StageTouchArea
+      testID="road"
+      role="slider"
+      label={t('actionToys.racing.road')}
+      frame={{ x: 0, y: 0, width, height }}
+      accessibilityActions={STEERING_ACTIONS}
+      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+        steerTo(lane.get() + (actionName === 'increment' ? 1 : -1));
+        endTouch();
+      }}
+      onTouchMove={({ x }) => {
+        'worklet';
+        steerTo((x - centerX) / laneWidth);
+      }}
+      onTouchEnd={endTouch}
+    />
+  );
+}
