@@ -1,1 +1,9 @@
-export const DAILY_PLAN_ROUTES = [];
+import { ROUTES } from '../../config/routeNames';
+
+export const DAILY_PLAN_ROUTES = [
+  {
+    name: ROUTES.dailyPlan,
+    getComponent: () =>
+      require('../../screens/DailyPlanScreen').DailyPlanScreen,
+  },
+];

@@ -1,1 +1,8 @@
-export const STICKERS_ROUTES = [];
+import { ROUTES } from '../../config/routeNames';
+
+export const STICKERS_ROUTES = [
+  {
+    name: ROUTES.stickers,
+    getComponent: () => require('../../screens/StickersScreen').StickersScreen,
+  },
+];

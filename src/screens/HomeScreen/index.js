@@ -1,29 +1,42 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Backdrop } from '../../components/shared/Backdrop';
-import { MAXIMUM_CONTENT_WIDTH, SCREEN_MARGIN } from '../../config/theme';
+import {
+  MAXIMUM_CONTENT_WIDTH,
+  SCREEN_MARGIN,
+  TOUCH_TARGETS,
+} from '../../config/theme';
 import { CHAPTERS } from '../../content/chapters';
+import { PLAN_SLOTS } from '../../domain/dailyPlanProgress';
 import { useLayout } from '../../hooks/useLayout';
 import { selectActiveProfile } from '../../state/selectors/profileSelectors';
 import { ChapterCard } from './components/ChapterCard';
 import { Greeting } from './components/Greeting';
 import { HomeHeader } from './components/HomeHeader';
+import { Shortcuts } from './components/Shortcuts';
+import { useDoneStepCount } from './hooks/useDoneStepCount';
 
 const HEADER_HEIGHT = 69;
+const SHORTCUT_SIZE = 72;
 const CARD_HEIGHT_RATIO = 0.44;
 
 export function HomeScreen({ navigation }) {
   const profile = useSelector(selectActiveProfile);
+  const doneStepCount = useDoneStepCount();
   const { width, safeHeight, insets, uiScale, isCompact } = useLayout();
-  const gap = isCompact ? 6 : 12;
+  const gap = isCompact ? 6 : 10;
   const contentWidth = Math.min(
     width - 2 * SCREEN_MARGIN,
     MAXIMUM_CONTENT_WIDTH,
   );
-  const availableHeight = safeHeight - HEADER_HEIGHT * uiScale - 5 * gap;
+  const shortcutSize = isCompact
+    ? TOUCH_TARGETS.child
+    : SHORTCUT_SIZE * uiScale;
+  const availableHeight =
+    safeHeight - HEADER_HEIGHT * uiScale - shortcutSize - 6 * gap;
   const cardHeight = Math.min(
     contentWidth * CARD_HEIGHT_RATIO,
-    availableHeight * 0.255,
+    availableHeight * 0.245,
   );
   const greetingHeight = Math.min(
     availableHeight - 3 * cardHeight,
@@ -39,7 +52,11 @@ export function HomeScreen({ navigation }) {
       <Backdrop id="backdrop_home" />
       <View style={[styles.content, padding, { width: contentWidth }]}>
         <HomeHeader profile={profile} />
-        <Greeting nickname={profile.nickname} height={greetingHeight} />
+        <Greeting
+          nickname={profile.nickname}
+          hasInvitation={doneStepCount < PLAN_SLOTS.length}
+          height={greetingHeight}
+        />
         {Object.values(CHAPTERS).map(chapter => (
           <ChapterCard
             key={chapter.number}
@@ -49,6 +66,7 @@ export function HomeScreen({ navigation }) {
             onPress={() => navigation.navigate(chapter.routeName)}
           />
         ))}
+        <Shortcuts doneStepCount={doneStepCount} size={shortcutSize} />
       </View>
     </View>
   );

@@ -1,1 +1,9 @@
-export const dailyPlan = {};
+export const dailyPlan = {
+  title: 'Today’s plan',
+  progress: '{{done}} of {{total}} done',
+  welcome: 'Let’s play four things together!',
+  next: 'Well done! Shall we play the next one?',
+  goodbye: 'All done. Bye-bye!',
+  rest: 'Put the screen down and look far away, to give your eyes a rest.',
+  home: 'Home',
+};

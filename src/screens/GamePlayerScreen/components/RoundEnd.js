@@ -10,10 +10,13 @@ import { IconButton } from '../../../components/shared/IconButton';
 import { LightStatusBar } from '../../../components/shared/LightStatusBar';
 import { COLORS, TONES } from '../../../config/theme';
 import { ROUND_END_CLIPS, SPEECH } from '../../../content/sounds';
+import { STICKER_SPEECH, getSticker } from '../../../content/stickers';
 import { useSpeechOnFocus } from '../../../hooks/useAudio';
 import { useLayout } from '../../../hooks/useLayout';
 import { selectActiveProfile } from '../../../state/selectors/profileSelectors';
+import { selectAlbum } from '../../../state/stickersSlice';
 import { EarnedStars, useStarSequence } from './EarnedStars';
+import { EarnedSticker } from './EarnedSticker';
 
 const LADDER_CLIPS = {
   unlocked: SPEECH.levelUnlocked,
@@ -24,13 +27,19 @@ const LADDER_CLIPS = {
 export function RoundEnd({ stars, ladderEvent, onReplay }) {
   const { t } = useTranslation();
   const { nickname } = useSelector(selectActiveProfile);
+  const sticker = getSticker(useSelector(selectAlbum).latestStickerId);
   const { width, height, insets } = useLayout();
   const { shownCount, isComplete } = useStarSequence(stars);
   // The backdrop covers the screen by height, so the content scales with it.
   const scale = Math.min(height / 844, width / 350);
   const buttonSize = Math.max(72, 96 * scale);
 
-  useSpeechOnFocus([ROUND_END_CLIPS[stars], LADDER_CLIPS[ladderEvent?.type]]);
+  useSpeechOnFocus([
+    ROUND_END_CLIPS[stars],
+    LADDER_CLIPS[ladderEvent?.type],
+    STICKER_SPEECH.earned,
+    ...sticker.audio,
+  ]);
 
   return (
     <View testID="round-end" style={styles.screen}>
@@ -59,7 +68,18 @@ export function RoundEnd({ stars, ladderEvent, onReplay }) {
             {t(`player.endMessage.${stars}`, { nickname })}
           </AppText>
         </View>
-        <Dino pose="cheer" size={270 * scale} />
+        <View style={styles.prize}>
+          <Dino
+            pose="cheer"
+            size={250 * scale}
+            style={{ marginHorizontal: -14 * scale }}
+          />
+          <EarnedSticker
+            sticker={sticker}
+            isShown={isComplete}
+            width={122 * scale}
+          />
+        </View>
       </View>
       <View style={[styles.lawn, { paddingBottom: insets.bottom }]}>
         <BackButton size={buttonSize} />
@@ -81,6 +101,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.colorPrimary },
   sky: { height: '75%', alignItems: 'center', justifyContent: 'space-between' },
   titles: { paddingHorizontal: 16 },
+  prize: { flexDirection: 'row', alignItems: 'center' },
   lawn: {
     flex: 1,
     flexDirection: 'row',
