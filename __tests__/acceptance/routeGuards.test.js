@@ -16,6 +16,8 @@ const PARENT_ROUTE_NAMES = [
   ROUTES.legalDocument,
   ROUTES.reportCard,
   ROUTES.certificate,
+  ROUTES.schoolWordList,
+  ROUTES.vocabularyPicker,
 ];
 const LOCK_CARD = /^(ask-grown-up|play-earlier-first)$/;
 

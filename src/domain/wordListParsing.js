@@ -1,4 +1,5 @@
 import uniqBy from 'lodash/uniqBy';
+import { findHandwritingCharacter } from '../content/characters';
 import { standardizeChinese } from '../content/schoolWords/characterVariants';
 import {
   findWordByChinese,
@@ -29,9 +30,12 @@ function createEntry(text, subject) {
   const findWord =
     subject === 'chinese' ? findWordByChinese : findWordByEnglish;
   const word = findWord(text);
-  return word
-    ? createKnownEntry(word, subject)
-    : { key: standardizeChinese(text).toLowerCase(), text, subject };
+  if (!word) {
+    return { key: standardizeChinese(text).toLowerCase(), text, subject };
+  }
+  const entry = createKnownEntry(word, subject);
+  // 面 is the spoken form of 臉, but a school that lists 面 wants that character written.
+  return findHandwritingCharacter(text) ? { ...entry, text } : entry;
 }
 
 /**
@@ -107,7 +111,7 @@ function parseChinese(run) {
 /**
  * Returns the distinct words of typed or pasted `text`, in order, as entries of
  * `{ key, text, subject, word? }`. An entry has `word` if the vocabulary has it,
- * and then its `text` is the vocabulary's spelling.
+ * and then its `text` is the vocabulary's spelling, except for a handwriting character.
  */
 export function parseWordList(text) {
   const normalizedText = text

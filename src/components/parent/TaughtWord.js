@@ -12,7 +12,7 @@ export function TaughtWord({ entry: { text, subject, word } }) {
   if (word && subject === 'chinese') {
     return (
       <View style={styles.word}>
-        <KaiText size={FONT_SIZES.label}>{text}</KaiText>
+        <KaiText size={FONT_SIZES.label}>{word.chinese}</KaiText>
         <AppText
           fontFamily={FONTS.taughtLatin}
           size={FONT_SIZES.chart}

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { COLORS, FONT_SIZES } from '../../config/theme';
 import { getPracticeItemId } from '../../content/schoolWords/practiceItems';
 import { findWordByEnglish } from '../../content/schoolWords/wordLookup';
 import { classifyCharacters } from '../../domain/schoolWords';
 import { useIsContentOpen } from '../../hooks/useSchoolWordActivities';
-import { AppText } from '../shared/AppText';
+import { Caption } from './Caption';
 import { ParentCard } from './ParentCard';
 import { WorksheetPrinter } from './WorksheetPrinter';
 
@@ -21,15 +20,11 @@ function OmittedCharacters({ reason, characters }) {
   const { t } = useTranslation();
   return (
     characters.length > 0 && (
-      <AppText
-        testID={`worksheet-${reason}`}
-        size={FONT_SIZES.caption}
-        color={COLORS.textSecondary}
-      >
+      <Caption testID={`worksheet-${reason}`}>
         {t(`schoolWords.worksheet.${reason}`, {
           characters: characters.join(' '),
         })}
-      </AppText>
+      </Caption>
     )
   );
 }
@@ -37,9 +32,9 @@ function OmittedCharacters({ reason, characters }) {
 /**
  * A card that prints worksheets of the Chinese `characters` and the English
  * `words` (spellings). It names each character that it leaves out, and renders
- * nothing if both lists are empty.
+ * nothing if both lists are empty. `caption` replaces the card's own.
  */
-export function WorksheetButtons({ characters = [], words = [] }) {
+export function WorksheetButtons({ characters = [], words = [], caption }) {
   const { t } = useTranslation();
   const isOpen = useIsContentOpen();
   const { open, locked, unverified } = classifyCharacters(characters, isOpen);
@@ -54,7 +49,7 @@ export function WorksheetButtons({ characters = [], words = [] }) {
     <ParentCard
       testID="worksheets"
       title={t('schoolWords.worksheet.title')}
-      caption={t('schoolWords.worksheet.caption')}
+      caption={caption ?? t('schoolWords.worksheet.caption')}
     >
       {open.length > 0 && <WorksheetPrinter subject="chinese" items={open} />}
       <OmittedCharacters reason="locked" characters={locked} />

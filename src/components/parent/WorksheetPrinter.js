@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, FONT_SIZES, TONES } from '../../config/theme';
+import { TONES } from '../../config/theme';
 import { useLocalizedText } from '../../hooks/useLocalizedText';
 import { usePdfSharing } from '../../hooks/usePdfSharing';
 import {
@@ -16,6 +16,7 @@ import {
 import { formatWorksheet } from '../../services/DocumentService/worksheets/worksheetPage';
 import { AppText } from '../shared/AppText';
 import { PillButton } from '../shared/PillButton';
+import { Caption } from './Caption';
 import { Notice } from './Notice';
 import { OptionPicker } from './OptionPicker';
 
@@ -64,12 +65,12 @@ export function WorksheetPrinter({ subject, items }) {
       <AppText isBold>{getLabel(`${subject}.heading`)}</AppText>
       {pages.length > 1 && (
         <>
-          <AppText size={FONT_SIZES.caption} color={COLORS.textSecondary}>
+          <Caption>
             {getLabel(`${subject}.overflow`, {
               pageLength,
               pageCount: pages.length,
             })}
-          </AppText>
+          </Caption>
           <OptionPicker
             testIDPrefix={`worksheet-${subject}-page`}
             options={pages.map((page, index) => ({

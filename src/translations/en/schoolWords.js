@@ -49,6 +49,7 @@ export const schoolWords = {
   worksheet: {
     title: 'Worksheets',
     caption: 'One A4 page at a time, to print or share',
+    revisionCaption: 'A4 pages of the characters and words missed most often',
     page: 'Page {{page}}',
     name: 'Name',
     date: 'Date',

@@ -46,6 +46,7 @@ export const schoolWords = {
   worksheet: {
     title: '工作紙',
     caption: '每次一頁 A4，可列印或分享',
+    revisionCaption: '把最常答錯的字詞印成 A4 工作紙',
     page: '第 {{page}} 頁',
     name: '姓名',
     date: '日期',

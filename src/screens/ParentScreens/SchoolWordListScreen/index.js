@@ -51,6 +51,13 @@ export function SchoolWordListScreen({ navigation }) {
   const discard = useDiscardConfirmation(draft.hasUnsavedChanges);
   const hasWords = draft.entries.length > 0;
 
+  // Without the parent screens beneath it, Back takes the child to Home.
+  const openChildMenu = () =>
+    navigation.reset({
+      index: 1,
+      routes: [{ name: ROUTES.home }, { name: ROUTES.schoolWords }],
+    });
+
   return (
     <ParentScreenLayout
       testID="school-word-list"
@@ -66,10 +73,7 @@ export function SchoolWordListScreen({ navigation }) {
         />
       )}
       {hasWords && !draft.hasUnsavedChanges && (
-        <SavedNotice
-          nickname={nickname}
-          onPractise={() => navigation.navigate(ROUTES.schoolWords)}
-        />
+        <SavedNotice nickname={nickname} onPractise={openChildMenu} />
       )}
       {!draft.isOverLimit && <WordListSummary entries={draft.entries} />}
       {discard.isAsking && (

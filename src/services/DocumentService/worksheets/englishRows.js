@@ -19,8 +19,10 @@ import {
 export const WORDS_PER_PAGE = 6;
 
 const BLOCK_HEIGHT = WRITING_AREA.height / WORDS_PER_PAGE;
-const ROW_HEIGHT = 52;
+const ROW_HEIGHT = BLOCK_HEIGHT / 2;
+const GLYPH_SIZE = 48;
 const PICTURE_SIZE = 60;
+const PICTURE_OFFSET = (ROW_HEIGHT + GLYPH_SIZE - PICTURE_SIZE) / 2;
 const LINES_X = WRITING_AREA.x + PICTURE_SIZE + 10;
 const LINES_RIGHT = WRITING_AREA.x + WRITING_AREA.width;
 const INDENT = 8;
@@ -77,16 +79,17 @@ function formatFourLines(y, size) {
       from: [LINES_X, lineY],
       to: [LINES_RIGHT, lineY],
       color: name === 'base' ? PALETTE.coral500 : PALETTE.blue500,
+      isDashed: name === 'middle',
     });
   });
 }
 
 /** A word without a picture gets an empty frame in which the child can draw one. */
 function formatDrawingFrame(y) {
-  return `<rect x="${WRITING_AREA.x}" y="${y + ROW_HEIGHT - PICTURE_SIZE / 2}" width="${PICTURE_SIZE}" height="${PICTURE_SIZE}" rx="10" fill="none" stroke="${INK_COLORS.trace}" stroke-dasharray="3 3"/>`;
+  return `<rect x="${WRITING_AREA.x}" y="${y + PICTURE_OFFSET}" width="${PICTURE_SIZE}" height="${PICTURE_SIZE}" rx="10" fill="none" stroke="${INK_COLORS.trace}" stroke-dasharray="3 3"/>`;
 }
 
-function formatEmptyBlock(y, size = ROW_HEIGHT) {
+function formatEmptyBlock(y, size = GLYPH_SIZE) {
   return [y, y + ROW_HEIGHT].map(rowY => formatFourLines(rowY, size));
 }
 
@@ -94,7 +97,7 @@ function formatEmptyBlock(y, size = ROW_HEIGHT) {
 function formatWordBlock({ text, illustration }, y) {
   const letters = Array.from(text, measureLetter);
   const wordWidth = measureLetters(letters);
-  const size = Math.min(ROW_HEIGHT, (TEXT_WIDTH / wordWidth) * GLYPH_BOX_SIZE);
+  const size = Math.min(GLYPH_SIZE, (TEXT_WIDTH / wordWidth) * GLYPH_BOX_SIZE);
   const rowWidth = (TEXT_WIDTH / size) * GLYPH_BOX_SIZE;
   const copyCount = Math.max(
     1,
@@ -114,7 +117,7 @@ function formatWordBlock({ text, illustration }, y) {
       ? formatIllustration({
           id: illustration,
           x: WRITING_AREA.x,
-          y: y + ROW_HEIGHT - PICTURE_SIZE / 2,
+          y: y + PICTURE_OFFSET,
           width: PICTURE_SIZE,
         })
       : formatDrawingFrame(y),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { Caption } from '../../../../components/parent/Caption';
 import { ParentCard } from '../../../../components/parent/ParentCard';
 import { TextField } from '../../../../components/parent/TextField';
 import { AppText } from '../../../../components/shared/AppText';
@@ -49,13 +50,9 @@ export function WordListEditor({ draft }) {
           style={styles.input}
         />
         <View style={styles.footer}>
-          <AppText
-            testID="word-count"
-            size={FONT_SIZES.caption}
-            color={COLORS.textSecondary}
-          >
+          <Caption testID="word-count">
             {t('schoolWords.wordCount', counts)}
-          </AppText>
+          </Caption>
           {draft.text !== '' && (
             <TapTarget
               testID="clear-words"
@@ -100,7 +97,6 @@ const styles = StyleSheet.create({
   },
   footer: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     minHeight: TOUCH_TARGETS.parent,

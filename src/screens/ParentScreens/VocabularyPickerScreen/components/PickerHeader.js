@@ -55,6 +55,7 @@ export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
             placeholder={t('schoolWords.picker.search')}
             autoCapitalize="none"
             enterKeyHint="search"
+            style={styles.input}
             value={query}
             onChangeText={onQueryChange}
           />
@@ -98,6 +99,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
   },
   field: { flex: 1 },
+  input: { backgroundColor: COLORS.surface },
   tabs: { paddingHorizontal: SCREEN_MARGIN },
   tab: {
     justifyContent: 'center',
