@@ -86,7 +86,25 @@ test('both native projects ship the audio directory', () => {
 
   expect(readSource('android/app/build.gradle')).toContain('"audio/**"');
   expect(xcodeProject).toMatch(
-    /= folder; name = audio; path = \.\.\/src\/assets\/audio;/,
+    /folder; name = audio; path = \.\.\/src\/assets\/audio;/,
   );
   expect(xcodeProject).toContain('/* audio in Resources */,');
+});
+
+test('the Xcode project compiles every Swift file', () => {
+  const xcodeProject = readSource('ios/DinoSteps.xcodeproj/project.pbxproj');
+
+  expect(findNames(xcodeProject, /(\w+\.swift) in Sources \*\/,/g)).toEqual(
+    glob.sync('*.swift', { cwd: 'ios/DinoSteps' }).sort(),
+  );
+});
+
+test('Info.plist names the scene delegate that iOS 27 requires', () => {
+  const [, className] = readSource('ios/DinoSteps/Info.plist').match(
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  );
+
+  expect(readSource(`ios/DinoSteps/${className}.swift`)).toContain(
+    `class ${className}: UIResponder, UIWindowSceneDelegate`,
+  );
 });
