@@ -54,12 +54,13 @@ export function decodeMarks(text) {
 /** Returns SVG path data that curves through the midpoints of `points`. One point gives a dot. */
 export function formatStroke(points) {
   'worklet';
-  const curves = points.map(([x, y], index) => {
-    const [nextX, nextY] = points[Math.min(index + 1, points.length - 1)];
+  const [startX, startY] = points[0];
+  const curves = points.slice(1).map(([x, y], index) => {
+    const [nextX, nextY] = points[Math.min(index + 2, points.length - 1)];
     return `Q${x} ${y} ${(x + nextX) / 2} ${(y + nextY) / 2}`;
   });
-  // Phones draw no cap on a path of zero length.
-  return `M${points[0][0] - 0.1} ${points[0][1]}${curves.join('')}`;
+  // A dot needs some length for its round caps to be drawn.
+  return `M${startX} ${startY}${curves.join('') || 'h0.1'}`;
 }
 
 /**

@@ -78,5 +78,8 @@ function isSameRange(previous, next) {
 export const MarkLayer = memo(MarkRange, isSameRange);
 
 const styles = StyleSheet.create({
-  sheet: { position: 'absolute', pointerEvents: 'none' },
+  sheet: {
+    position: 'absolute',
+    pointerEvents: 'none',
+  },
 });

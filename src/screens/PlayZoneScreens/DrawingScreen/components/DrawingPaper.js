@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -109,6 +109,10 @@ export function DrawingPaper({ marks, width, markStyle, isDisabled, onMark }) {
     d: points.get().length > 0 ? formatStroke(points.get()) : EMPTY_PATH,
   }));
 
+  const layers = getLayerRanges(marks.length).map((range, index) => (
+    <MarkLayer key={index} marks={marks} {...range} />
+  ));
+
   return (
     <GestureDetector gesture={pan}>
       <View
@@ -118,16 +122,22 @@ export function DrawingPaper({ marks, width, markStyle, isDisabled, onMark }) {
         collapsable={false}
         style={getPaperSize(width)}
       >
-        {getLayerRanges(marks.length).map((range, index) => (
-          <MarkLayer key={index} marks={marks} {...range} />
-        ))}
-        <PaperSvg>
-          <AnimatedPath
-            animatedProps={liveStrokeProps}
-            {...getStrokeProps(markStyle)}
-          />
-        </PaperSvg>
+        {layers.slice(0, -1)}
+        <View style={[StyleSheet.absoluteFill, styles.changingLayers]}>
+          {layers.slice(-1)}
+          <PaperSvg>
+            <AnimatedPath
+              animatedProps={liveStrokeProps}
+              {...getStrokeProps(markStyle)}
+            />
+          </PaperSvg>
+        </View>
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({
+  // backfaceVisibility composites these apart from the still layers beneath.
+  changingLayers: { backfaceVisibility: 'hidden', pointerEvents: 'none' },
+});

@@ -2,7 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/shared/AppText';
 import { Illustration } from '../../../../components/shared/Illustration';
-import { PALETTE, RADII, SOFT_SHADOW } from '../../../../config/theme';
+import {
+  FONT_SIZES,
+  PALETTE,
+  RADII,
+  SOFT_SHADOW,
+} from '../../../../config/theme';
 
 /** The string `artToys.<noticeKey>` at the top of the paper. */
 export function PaperNotice({ noticeKey }) {
@@ -10,7 +15,9 @@ export function PaperNotice({ noticeKey }) {
   return (
     <View testID={`notice-${noticeKey}`} style={styles.notice}>
       <Illustration id="dino_think" size={40} />
-      <AppText isBold>{t(`artToys.${noticeKey}`)}</AppText>
+      <AppText isBold size={FONT_SIZES.caption}>
+        {t(`artToys.${noticeKey}`)}
+      </AppText>
     </View>
   );
 }
