@@ -7,6 +7,7 @@ const ICON_RATIO = 0.64;
 /** A round picture button of diameter `size`. `label` is for screen readers. */
 export function IconButton({
   icon,
+  iconStyle,
   size = TOUCH_TARGETS.child,
   style,
   ...buttonProps
@@ -17,7 +18,7 @@ export function IconButton({
       style={[{ width: size, height: size + EDGE_HEIGHT }, style]}
       {...buttonProps}
     >
-      <Illustration id={icon} size={size * ICON_RATIO} />
+      <Illustration id={icon} size={size * ICON_RATIO} style={iconStyle} />
     </RaisedButton>
   );
 }

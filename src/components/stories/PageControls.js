@@ -12,6 +12,7 @@ import {
 import { useLayout } from '../../hooks/useLayout';
 import { IconButton } from '../shared/IconButton';
 import { Illustration } from '../shared/Illustration';
+import { PreviousButton } from '../shared/PreviousButton';
 
 function FootprintTrail({ pageIndex, pageCount }) {
   const { t } = useTranslation();
@@ -58,17 +59,12 @@ export function PageControls({
   const isLastPage = pageIndex === pageCount - 1;
   return (
     <View style={styles.controls}>
-      <View style={styles.mirrored}>
-        <IconButton
-          testID="previous-page"
-          icon="icon_next"
-          label={t('common.previous')}
-          size={size}
-          tone={isFirstPage ? TONES.muted : TONES.primary}
-          isDisabled={isFirstPage}
-          onPress={() => onTurn(-1)}
-        />
-      </View>
+      <PreviousButton
+        testID="previous-page"
+        size={size}
+        isDisabled={isFirstPage}
+        onPress={() => onTurn(-1)}
+      />
       <FootprintTrail pageIndex={pageIndex} pageCount={pageCount} />
       <IconButton
         testID="next-page"
@@ -93,7 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 6,
   },
-  mirrored: { transform: [{ scaleX: -1 }] },
   trail: { flex: 1, flexDirection: 'row' },
   step: { flex: 1, alignItems: 'center' },
 });

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Confetti } from '../../../components/shared/Confetti';
 import { IconButton } from '../../../components/shared/IconButton';
 import { BackButton } from '../../../components/shared/BackButton';
+import { PreviousButton } from '../../../components/shared/PreviousButton';
 import { TONES, TOUCH_TARGETS } from '../../../config/theme';
 import { findContentItem } from '../../../content/catalog';
 import { INTERVIEW_SPEECH } from '../../../content/interview/interviewSpeech';
@@ -78,17 +78,12 @@ export function InterviewCategoryScreen({ route }) {
       count={questions.length}
       renderControls={parentButton => (
         <>
-          <View style={styles.mirrored}>
-            <IconButton
-              testID="previous"
-              icon="icon_next"
-              label={t('common.previous')}
-              tone={index === 0 ? TONES.muted : TONES.primary}
-              size={buttonSize}
-              isDisabled={index === 0}
-              onPress={() => goToIndex(index - 1)}
-            />
-          </View>
+          <PreviousButton
+            testID="previous"
+            size={buttonSize}
+            isDisabled={index === 0}
+            onPress={() => goToIndex(index - 1)}
+          />
           {parentButton}
           <IconButton
             testID="next"
@@ -103,7 +98,3 @@ export function InterviewCategoryScreen({ route }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  mirrored: { transform: [{ scaleX: -1 }] },
-});

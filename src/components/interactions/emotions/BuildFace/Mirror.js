@@ -5,7 +5,7 @@ import { StageButton } from '../../../stage/StageButton';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
 import { StageView } from '../../../stage/StageView';
-import { useHopStyle } from '../../reading/useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 import { Portrait } from './Portrait';
 
 const PORTRAIT_RATIO = 0.86;

@@ -3,7 +3,7 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import { useTimedValue } from '../../../stage/motion';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
-import { useHopStyle } from '../../reading/useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 
 export const SCENE_SIZE = { width: 280, height: 164 };
 

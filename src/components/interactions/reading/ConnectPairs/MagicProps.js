@@ -2,7 +2,7 @@ import { useAnimatedStyle } from 'react-native-reanimated';
 import { useTimedValue } from '../../../stage/motion';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
-import { useHopStyle } from '../useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 
 const BOOK_FRAME = { x: 0, y: -6, width: 320, height: 318 };
 const HAT_FRAME = { x: 22, y: 304, width: 78, height: 78 };

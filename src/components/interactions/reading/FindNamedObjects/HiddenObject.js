@@ -5,7 +5,7 @@ import { ChoiceFace } from '../../../stage/ChoiceFace';
 import { useReactionStyle } from '../../../stage/motion';
 import { useStage } from '../../../stage/StageContext';
 import { StageView } from '../../../stage/StageView';
-import { useHopStyle } from '../useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 
 /** An object in the attic. Touches go to the attic; `onActivate` serves screen readers. */
 export function HiddenObject({

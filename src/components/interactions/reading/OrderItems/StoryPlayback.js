@@ -3,7 +3,7 @@ import { getClipKey } from '../../../../content/clips';
 import { useServices } from '../../../../hooks/useServices';
 import { createCenteredFrame, getFrameCenter } from '../../../../utils/frames';
 import { StageView } from '../../../stage/StageView';
-import { useHopStyle } from '../useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 import { OrderCard } from './OrderCard';
 import { TRAY_AREA } from './orderLayout';
 

@@ -11,7 +11,7 @@ import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { StageImage } from '../../../stage/StageImage';
 import { StageView } from '../../../stage/StageView';
 import { useDragAndDrop } from '../../../stage/useDragAndDrop';
-import { useHopStyle } from '../useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 import { OrderCard } from './OrderCard';
 import {
   TRAM_FRAME,

@@ -4,7 +4,7 @@ import { useTimedValue } from '../../../stage/motion';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
-import { useHopStyle } from '../useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 
 const LION_FRAME = { x: 176, y: 76, width: 136, height: 136 };
 const POLES_FRAME = { x: 178, y: 194, width: 136, height: 54 };

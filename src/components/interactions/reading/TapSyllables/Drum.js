@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
 import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';
-import { useHopStyle } from '../useHopStyle';
+import { useHopStyle } from '../../../stage/useHopStyle';
 
 export const DRUM_FRAME = { x: 82, y: 224, width: 156, height: 156 };
 const STICK_FRAME = { x: 146, y: 214, width: 66, height: 66 };

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../../components/shared/IconButton';
+import { PreviousButton } from '../../../../components/shared/PreviousButton';
 import { SpeakerButton } from '../../../../components/shared/SpeakerButton';
 import { SCREEN_MARGIN, TONES, TOUCH_TARGETS } from '../../../../config/theme';
 import { useLayout } from '../../../../hooks/useLayout';
@@ -19,17 +20,12 @@ export function DeckControls({
   const bounds = { maxWidth: 362 * uiScale, marginBottom: isCompact ? 6 : 20 };
   return (
     <View style={[styles.controls, bounds]}>
-      <View style={styles.mirrored}>
-        <IconButton
-          testID="previous-card"
-          icon="icon_next"
-          label={t('common.previous')}
-          size={size}
-          tone={isFirstCard ? TONES.muted : TONES.primary}
-          isDisabled={isFirstCard}
-          onPress={() => onTurn(-1)}
-        />
-      </View>
+      <PreviousButton
+        testID="previous-card"
+        size={size}
+        isDisabled={isFirstCard}
+        onPress={() => onTurn(-1)}
+      />
       {word && (
         <>
           <SpeakerButton clips={word.chineseAudio} size={size} />
@@ -63,5 +59,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 4,
   },
-  mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -6,7 +6,7 @@ import {
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { useStage } from '../../stage/StageContext';
+import { useStage } from './StageContext';
 
 const HOP_TIMING = { duration: 190, easing: Easing.out(Easing.quad) };
 
