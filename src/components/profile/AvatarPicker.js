@@ -33,7 +33,8 @@ export function AvatarPicker({ value, onChange }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
   avatar: {
-    width: '20%',
+    // Five widths of exactly 20% can sum to over 100% in Yoga's floats, and wrap.
+    width: '19.9%',
     aspectRatio: 1,
     borderRadius: RADII.pill,
     borderWidth: 3,

@@ -1,10 +1,12 @@
 import { createContext, useContext } from 'react';
-import { Text } from 'react-native';
+import { Platform, Text } from 'react-native';
 import { FONTS } from '../../config/fonts';
 import { COLORS, FONT_SIZES } from '../../config/theme';
 
 const LINE_HEIGHT_RATIO = 1.25;
 const CHINESE_PATTERN = /[\u2E80-\uFFEF]/;
+const TAUGHT_LATIN_FONTS = [FONTS.taughtLatin, FONTS.taughtLatinBold];
+const TAUGHT_LATIN_LINE_HEIGHT_RATIO = 1.61;
 
 /** How far text follows the system's text size. Parent screens raise it. */
 export const MaximumFontScaleContext = createContext(1);
@@ -15,6 +17,18 @@ export function getInterfaceFont(text, isBold) {
     return isBold ? FONTS.chineseBold : FONTS.chinese;
   }
   return isBold ? FONTS.latinBold : FONTS.latin;
+}
+
+/**
+ * Where `lineHeight` is below the font's own, Android trims both sides of the
+ * line and iOS only the top. Returns the style that recentres the text on iOS.
+ */
+function getBaselineStyle(fontFamily, size) {
+  if (Platform.OS !== 'ios' || !TAUGHT_LATIN_FONTS.includes(fontFamily)) {
+    return null;
+  }
+  const excessRatio = TAUGHT_LATIN_LINE_HEIGHT_RATIO - LINE_HEIGHT_RATIO;
+  return { transform: [{ translateY: (size * excessRatio) / 2 }] };
 }
 
 /** Interface text. Pass `fontFamily` (one of FONTS) for taught English, IPA and Jyutping. */
@@ -40,7 +54,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={maximumFontScale}
-      style={[textStyle, style]}
+      style={[textStyle, getBaselineStyle(fontFamily, size), style]}
       {...textProps}
     >
       {children}

@@ -7,6 +7,7 @@ import {
 import { COLORS, RADII, SCREEN_MARGIN } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { TapTarget } from './TapTarget';
+import { useModalLock } from './useModalLock';
 
 const PHONE_CARD_WIDTH = 360;
 
@@ -14,6 +15,11 @@ const PHONE_CARD_WIDTH = 360;
 export function Dialog({ onClose, testID, children }) {
   const { t } = useTranslation();
   const { insets, uiScale } = useLayout();
+  const hasLock = useModalLock(onClose);
+  if (!hasLock) {
+    return null;
+  }
+
   const margins = {
     paddingTop: insets.top + SCREEN_MARGIN,
     paddingBottom: insets.bottom + SCREEN_MARGIN,

@@ -17,6 +17,8 @@ export function Illustration({
   }
   return (
     <Image
+      // iOS decides at load time whether an image is tinted, so a change needs a new view.
+      key={imageProps.tintColor ? 'tinted' : 'plain'}
       source={loadAsset()}
       resizeMode={resizeMode}
       fadeDuration={0}

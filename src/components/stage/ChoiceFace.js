@@ -7,6 +7,8 @@ import { QuantityDots } from './QuantityDots';
 
 const MAXIMUM_DOT_COUNT = 10;
 const LATIN_GLYPH_WIDTH = 0.6;
+// Android rounds a font size up to whole pixels, so an exact fit would wrap.
+const FONT_ROUNDING_MARGIN = 1;
 
 function QuantityFace({ quantity, size }) {
   const hasDots = quantity <= MAXIMUM_DOT_COUNT;
@@ -21,7 +23,8 @@ function QuantityFace({ quantity, size }) {
 }
 
 function ChineseFace({ chinese, jyutping, width, height }) {
-  const size = Math.min(height * 0.55, width / Array.from(chinese).length);
+  const fittedSize = width / Array.from(chinese).length - FONT_ROUNDING_MARGIN;
+  const size = Math.min(height * 0.55, fittedSize);
   return (
     <>
       <KaiText size={size}>{chinese}</KaiText>

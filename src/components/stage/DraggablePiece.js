@@ -76,6 +76,8 @@ export function DraggablePiece({
   });
 
   const positionStyle = useAnimatedStyle(() => ({
+    // Raising it is safe mid-gesture: Fabric reinserts the siblings, not this view.
+    // Lowering it reinserts this view, which would cancel a gesture.
     zIndex: lift.get() > 0 ? 10 : 2,
     transform: [
       { translateX: x.get() * scale },

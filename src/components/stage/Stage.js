@@ -9,7 +9,9 @@ export function Stage({ scale, isRevealed = true, style, ...viewProps }) {
   const size = { width: STAGE_WIDTH * scale, height: STAGE_HEIGHT * scale };
   return (
     <StageContext value={stage}>
-      <View style={[size, style]} {...viewProps} />
+      {/* If Fabric flattened it, the children's zIndex would apply to the whole
+          screen, and a change of pointerEvents would reattach them all. */}
+      <View collapsable={false} style={[size, style]} {...viewProps} />
     </StageContext>
   );
 }

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { getFrameStyle, useStage } from './StageContext';
 
 /**
@@ -17,25 +18,33 @@ export function StageTouchArea({
   ...viewProps
 }) {
   const { scale } = useStage();
-  const getStagePoint = event => {
+  const lastPoint = useSharedValue(null);
+  const trackPoint = event => {
     'worklet';
-    return { x: frame.x + event.x / scale, y: frame.y + event.y / scale };
+    lastPoint.set({
+      x: frame.x + event.x / scale,
+      y: frame.y + event.y / scale,
+    });
   };
 
   const pan = usePanGesture({
     minDistance: 0,
     onBegin: event => {
       'worklet';
-      onTouchStart?.(getStagePoint(event));
-      onTouchMove?.(getStagePoint(event));
+      trackPoint(event);
+      onTouchStart?.(lastPoint.get());
+      onTouchMove?.(lastPoint.get());
     },
     onUpdate: event => {
       'worklet';
-      onTouchMove?.(getStagePoint(event));
+      trackPoint(event);
+      onTouchMove?.(lastPoint.get());
     },
-    onFinalize: event => {
+    // After a tap without movement, iOS sends this event from the recognizer's
+    // reset, when it no longer has a touch to locate.
+    onFinalize: () => {
       'worklet';
-      onTouchEnd?.(getStagePoint(event));
+      onTouchEnd?.(lastPoint.get());
     },
   });
 

@@ -37,7 +37,6 @@ function HiddenPicture({ scene, isRevealed }) {
       <Illustration id={scene.viewIllustration} size="100%" />
       <StageView frame={PICTURE_FRAME} style={reactionStyle}>
         <StageImage
-          key={disguise === 'silhouette'}
           id={scene.hiddenIllustration}
           frame={{ ...PICTURE_FRAME, x: 0, y: 0 }}
           tintColor={
