@@ -60,6 +60,7 @@ export function StepCard({ step, isNext, height }) {
       {step.isDone && (
         <Illustration
           id="icon_footprint"
+          tintColor={PALETTE.green700}
           size={56 * scale}
           style={styles.stamp}
         />

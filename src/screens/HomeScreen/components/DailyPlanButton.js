@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/shared/AppText';
-import { Badge } from '../../../components/shared/Badge';
 import { Illustration } from '../../../components/shared/Illustration';
 import { RaisedButton } from '../../../components/shared/RaisedButton';
 import { ROUTES } from '../../../config/routeNames';
@@ -24,9 +23,6 @@ export function DailyPlanButton({ doneCount, size, isNarrow }) {
       radius={size * 0.38}
       style={styles.button}
       faceStyle={[styles.face, { gap: size * (isNarrow ? 0.04 : 0.16) }]}
-      overlay={
-        doneCount === total && <Badge kind="completed" size={size / 2} />
-      }
       onPress={() => navigation.navigate(ROUTES.dailyPlan)}
     >
       <Illustration
@@ -53,7 +49,11 @@ export function DailyPlanButton({ doneCount, size, isNarrow }) {
               ]}
             >
               {index < doneCount && (
-                <Illustration id="icon_footprint" size={markSize * 0.8} />
+                <Illustration
+                  id="icon_footprint"
+                  size={markSize * 0.8}
+                  tintColor={COLORS.textPrimary}
+                />
               )}
             </View>
           ))}
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: TONES.primary.edge,
   },
-  doneMark: { backgroundColor: COLORS.surface },
+  doneMark: { backgroundColor: COLORS.colorAccent },
 });
