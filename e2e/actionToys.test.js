@@ -105,7 +105,8 @@ test('a drag steers the vehicle across the road', async () => {
   const start = await getCenter(page, 'vehicle');
   await dragThrough(page, [start, { ...start, x: 40 }], 40);
   await page.waitForTimeout(1000);
-  expect((await getCenter(page, 'vehicle')).x).toBeLessThan(start.x - 100);
+  const { x, width } = await page.getByTestId('vehicle').boundingBox();
+  expect(x + width / 2).toBeLessThan(start.x - 100);
 });
 
 test('with reduced motion the race is driven tap by tap to the celebration', async () => {

@@ -63,7 +63,7 @@ export const MEMORY_TOY = defineToy({
   title: { zhHant: '記憶配對', en: 'Memory Match' },
   routeName: ROUTES.memoryMatch,
   order: 4,
-  backdrop: 'backdrop_bedroom',
+  backdrop: 'backdrop_orchard',
   options: TOY_THEMES,
   speech: {
     menu: createCantoneseClip('一齊玩配對啦！你想玩邊一款呀？'),

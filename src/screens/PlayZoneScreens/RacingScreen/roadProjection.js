@@ -50,3 +50,10 @@ export function getLoopedDistance(position, distance) {
   const period = VIEW_DISTANCE + REAR_DISTANCE;
   return ((((position - distance) % period) + period) % period) - REAR_DISTANCE;
 }
+
+/** Returns the offset, in lane widths, of the road under the window point `{ x, y }`. */
+export function getRoadOffset(road, { x, y }) {
+  'worklet';
+  const scale = Math.max(HORIZON_SCALE, (y - road.vanishingY) / road.depth);
+  return (x - road.centerX) / (road.laneWidth * scale);
+}

@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StageTouchArea } from '../../../../components/stage/StageTouchArea';
+import { getRoadOffset } from '../roadProjection';
 
 const STEERING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Steers to the lane under the finger. For screen readers it is a slider of three lanes. */
 export function SteeringArea({ road, driving: { lane, steerTo, endTouch } }) {
   const { t } = useTranslation();
-  const { width, height, centerX, laneWidth } = road;
+  const { width, height } = road;
   return (
     <StageTouchArea
       testID="road"
@@ -18,9 +19,9 @@ export function SteeringArea({ road, driving: { lane, steerTo, endTouch } }) {
         steerTo(lane.get() + (actionName === 'increment' ? 1 : -1));
         endTouch();
       }}
-      onTouchMove={({ x }) => {
+      onTouchMove={point => {
         'worklet';
-        steerTo((x - centerX) / laneWidth);
+        steerTo(getRoadOffset(road, point));
       }}
       onTouchEnd={endTouch}
     />
