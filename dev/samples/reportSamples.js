@@ -1,9 +1,14 @@
 import range from 'lodash/range';
 import uniqBy from 'lodash/uniqBy';
 import { AVATARS } from '../../src/content/avatars';
-import { getContentItems, getQuestions } from '../../src/content/catalog';
+import {
+  findQuestion,
+  getContentItems,
+  getQuestions,
+} from '../../src/content/catalog';
 import { COURSE_GAMES } from '../../src/content/courses';
 import { getGameItems } from '../../src/content/defineGame';
+import { DAY_2_ITEMS } from '../../src/content/stories/english/day2Questions';
 import { createAttempt } from '../../src/domain/attempts';
 import { getWeakItemKey } from '../../src/domain/weakItems';
 import {
@@ -159,7 +164,12 @@ function createTwoWeeks(options) {
         climbSampleLadder({ subjectId, correctCount, now }),
     ),
     ...missItems(findSampleLevelId('chinese', 'char'), 6, now),
-    ...missItems(findSampleLevelId('english', 'sound'), 3, now),
+    ...missItems(findSampleLevelId('english', 'sound'), 1, now),
+    ...recordSampleAttempts({
+      question: findQuestion(`${DAY_2_ITEMS[2].id}/pair-nine-line`),
+      results: [false, false, true, false, true, false],
+      at: now,
+    }),
     ...missItems(findSampleLevelId('english', 'word'), 2, now),
     ...missItems('find-named-objects.K2.1', 1, now),
     ...missItems('count-objects.K2.1', 1, now),

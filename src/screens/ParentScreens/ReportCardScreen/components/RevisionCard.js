@@ -5,6 +5,7 @@ import { Caption } from '../../../../components/parent/Caption';
 import { ParentCard } from '../../../../components/parent/ParentCard';
 import { AppText } from '../../../../components/shared/AppText';
 import { Illustration } from '../../../../components/shared/Illustration';
+import { MAXIMUM_CONTENT_WIDTH } from '../../../../config/theme';
 import { useLayout } from '../../../../hooks/useLayout';
 import {
   selectMasteredCount,
@@ -16,11 +17,15 @@ import { RevisionTile } from './RevisionTile';
 import { WeakSkill } from './WeakSkill';
 
 const TILE_TYPES = ['char', 'sound', 'word'];
-// One row of character tiles.
-const NARROW_TILE_COUNT = 4;
-const WIDE_TILE_COUNT = 5;
-const MINIMUM_WIDE_WIDTH = 384;
+// A tile with its gap, and the screen margins with the card's padding.
+const TILE_PITCH = 66;
+const HORIZONTAL_INSET = 54;
 const INITIAL_SKILL_COUNT = 2;
+
+function getTilesPerRow(windowWidth) {
+  const width = Math.min(windowWidth, MAXIMUM_CONTENT_WIDTH);
+  return Math.floor((width - HORIZONTAL_INSET) / TILE_PITCH);
+}
 
 const renderTile = item => <RevisionTile key={item.itemId} weakItem={item} />;
 const renderSkill = item => <WeakSkill key={item.itemId} weakItem={item} />;
@@ -80,9 +85,7 @@ export function RevisionCard({ nickname }) {
         <RevisionSection
           key={type}
           type={type}
-          initialCount={
-            width < MINIMUM_WIDE_WIDTH ? NARROW_TILE_COUNT : WIDE_TILE_COUNT
-          }
+          initialCount={getTilesPerRow(width)}
           renderItem={renderTile}
           style={styles.tiles}
         />
