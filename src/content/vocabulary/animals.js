@@ -242,9 +242,9 @@ export const ANIMALS_WORDS = defineWords('animals', [
     chinese: '公雞',
     jyutping: 'gung1 gai1',
     measureWord: '隻',
-    english: 'rooster',
-    ipa: 'ˈruːstə',
-    graphemes: 'r:r oo:uː s:s t:t er:ə',
+    english: 'cockerel',
+    ipa: 'ˈkɒkərəl',
+    graphemes: 'c:k o:ɒ ck:k e:ə r:r e:ə l:l',
   },
   {
     id: 'zebra',

@@ -3,10 +3,8 @@ import { defineWords } from './defineWords';
 export const CLOTHES_WORDS = defineWords('clothes', [
   {
     id: 't_shirt',
-    chinese: '汗衫',
-    jyutping: 'hon6 saam1',
-    spoken: '短袖衫',
-    spokenJyutping: 'dyun2 zau6 saam1',
+    chinese: '短袖衫',
+    jyutping: 'dyun2 zau6 saam1',
     measureWord: '件',
     english: 'T-shirt',
     ipa: 'ˈtiːʃɜːt',

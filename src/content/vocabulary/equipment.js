@@ -109,9 +109,8 @@ export const EQUIPMENT_WORDS = defineWords('equipment', [
   },
   {
     id: 'hairdryer',
-    chinese: '吹風機',
-    jyutping: 'ceoi1 fung1 gei1',
-    spoken: '風筒',
+    chinese: '風筒',
+    jyutping: 'fung1 tung4',
     spokenJyutping: 'fung1 tung2',
     measureWord: '個',
     english: 'hairdryer',

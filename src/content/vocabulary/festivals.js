@@ -75,7 +75,7 @@ export const FESTIVALS_WORDS = defineWords('festivals', [
   {
     id: 'rice_dumpling',
     chinese: '粽子',
-    jyutping: 'zung3 zi2',
+    jyutping: 'zung2 zi2',
     spoken: '粽',
     spokenJyutping: 'zung2',
     measureWord: '隻',

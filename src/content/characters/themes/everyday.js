@@ -85,7 +85,7 @@ export const EVERYDAY_THEMES = [
     rows: [
       ['文', 'man4', 'writing', 'newspaper'],
       ['尺', 'cek3', 'ruler', 'ruler'],
-      ['本', 'bun2', 'notebook', 'book'],
+      ['本', 'bun2', 'book', 'book'],
       ['字', 'zi6', 'character', 'write'],
       ['書', 'syu1', 'book', 'book'],
       ['紙', 'zi2', 'paper', 'paper'],
@@ -115,8 +115,8 @@ export const EVERYDAY_THEMES = [
     title: { zhHant: '交通工具', en: 'Transport' },
     illustration: 'bus',
     rows: [
-      ['士', 'si6', 'scholar'],
-      ['巴', 'baa1', 'hope for'],
+      ['士', 'si6', 'as in “taxi”'],
+      ['巴', 'baa1', 'as in “bus”'],
       ['舟', 'zau1', 'boat', 'dragon_boat'],
       ['帆', 'faan4', 'sail', 'sailing_boat'],
       ['車', 'ce1', 'car', 'car'],

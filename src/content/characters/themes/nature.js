@@ -100,7 +100,7 @@ export const NATURE_THEMES = [
     title: { zhHant: '天和地', en: 'Sky and ground' },
     illustration: 'rainbow',
     rows: [
-      ['太', 'taai3', 'very great'],
+      ['太', 'taai3', 'too, very'],
       ['光', 'gwong1', 'light', 'torch'],
       ['地', 'dei6', 'ground', 'grass'],
       ['星', 'sing1', 'star', 'star'],

@@ -77,7 +77,7 @@ function createQuestion([setup, spoken, zhHant, en], options) {
   const needsBreathing = CALMING_ACTION_IDS.includes(actionId);
   return {
     key: [actionId, partnerId, propIllustration].join('.'),
-    prompt: { zhHant: `${zhHant}怎樣做好？`, en: `${en} What now?` },
+    prompt: { zhHant: `${zhHant}應該怎樣做？`, en: `${en} What now?` },
     promptAudio: createStoryClip(spoken),
     targetAudio: needsBreathing ? BREATHING_CLIPS.instruction : QUESTION_AUDIO,
     choices: [actionId, ...pickDistractorIds(actionId, options)].map(

@@ -10,7 +10,7 @@ export const KIND_ACTIONS = {
   farewell: { pose: 'leave', spoken: '揮手講：拜拜！', zhHant: '揮手説再見', en: 'Wave goodbye', unkindIds: ['ignore', 'tease'], unsuitableIds: ['apologise'] },
   thankForGift: { pose: 'bow', propPosition: 'actor', spoken: '雙手接住，講多謝。', zhHant: '雙手接過，説多謝', en: 'Take it and say thank you', unkindIds: ['snatch', 'toss', 'ignore'], unsuitableIds: ['farewell', 'apologise'] },
   thankForHelp: { pose: 'nod', spoken: '笑住講：唔該！', zhHant: '微笑道謝', en: 'Say thank you for the help', unkindIds: ['ignore', 'tease', 'shout'], unsuitableIds: ['greet'] },
-  wait: { pose: 'wait', propPosition: 'friend', spoken: '排隊，等一陣。', zhHant: '排隊等候', en: 'Wait for his turn', unkindIds: ['push', 'shout', 'tease'], unsuitableIds: ['apologise'] },
+  wait: { pose: 'wait', propPosition: 'friend', spoken: '唔心急，等一陣。', zhHant: '耐心等候', en: 'Wait for his turn', unkindIds: ['push', 'shout', 'tease'], unsuitableIds: ['apologise'] },
   ask: { pose: 'ask', propPosition: 'friend', spoken: '問：你用完可唔可以到我呀？', zhHant: '有禮貌地問', en: 'Ask for a turn', unkindIds: ['snatch', 'push', 'shout'], unsuitableIds: ['apologise'] },
   passOn: { pose: 'offer', propPosition: 'friend', spoken: '講：到你喇！', zhHant: '讓給對方', en: 'Say, “Your turn!”', unkindIds: ['hoard', 'shoo', 'tease'], unsuitableIds: ['greet'] },
   takeTurns: { pose: 'swap', spoken: '講：我哋輪流啦！', zhHant: '提議輪流', en: 'Suggest taking turns', unkindIds: ['snatch', 'hoard', 'push', 'shout'], unsuitableIds: ['farewell'] },

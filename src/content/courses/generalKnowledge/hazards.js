@@ -49,12 +49,12 @@ function defineHazard({ id, row, danger, advice, safe, remedy }) {
 
 // prettier-ignore
 export const HOT_HAZARDS = [
-  { id: 'kettle', danger: ['冒煙的水壺', 'A steaming kettle', '出緊煙嘅水煲'], advice: '滾水好熱，唔好掂水煲。' },
+  { id: 'kettle', danger: ['冒着熱氣的水壺', 'A steaming kettle', '出緊煙嘅水煲'], advice: '滾水好熱，唔好掂水煲。' },
   { id: 'stove', danger: ['開着火的爐', 'A lit stove', '開咗火嘅爐'], advice: '爐火好熱，等大人熄火。' },
   { id: 'iron', danger: ['熨斗', 'An iron', '熨斗'], advice: '熨斗好熱，唔可以掂。' },
   { id: 'soup', danger: ['一鍋滾湯', 'A pot of boiling soup', '一煲滾湯'], advice: '滾湯好熱，企開啲。' },
   { id: 'candle', danger: ['點着的蠟燭', 'A lit candle', '有火嘅蠟燭'], advice: '火會燒親手，請大人吹熄佢。' },
-  { id: 'tea', danger: ['冒煙的茶', 'A steaming cup of tea', '出緊煙嘅茶'], advice: '杯茶好熱，攤凍先好掂。' },
+  { id: 'tea', danger: ['冒着熱氣的茶', 'A steaming cup of tea', '出緊煙嘅茶'], advice: '杯茶好熱，攤凍先好掂。' },
 ].map(defineHazard);
 
 // prettier-ignore
@@ -79,7 +79,7 @@ export const HOME_HAZARDS = [
 export const STREET_HAZARDS = [
   { id: 'red_light', row: 'back', danger: ['紅燈時過馬路', 'Crossing at the red man', '紅公仔，跑過馬路'], advice: '等到綠公仔，先同大人過馬路。', safe: ['綠燈時和大人過馬路', 'Crossing with a grown-up at the green man', '綠公仔，拖住大人過馬路'], remedy: ['green_man', '等綠燈', 'Wait for the green man', '等綠公仔'] },
   { id: 'ball_chase', row: 'back', danger: ['追球跑出馬路', 'Chasing a ball into the road', '追住個波跑出馬路'], advice: '唔好喺馬路邊玩波。', safe: ['抱着球站好', 'Holding the ball on the pavement', '攬實個波，企喺路邊'], remedy: ['ball_net', '球網袋', 'Ball bag', '裝波嘅網袋'] },
-  { id: 'railing', row: 'back', danger: ['爬過欄杆', 'Climbing over the railing', '爬過欄杆'], advice: '唔好爬欄杆，過馬路要用天橋。', safe: ['站在欄杆後', 'Staying behind the railing', '企喺欄杆後面'], remedy: ['footbridge', '行人天橋', 'Footbridge', '行人天橋'] },
+  { id: 'railing', row: 'back', danger: ['爬過欄杆', 'Climbing over the railing', '爬過欄杆'], advice: '唔好爬欄杆，要行天橋或者過路處。', safe: ['站在欄杆後', 'Staying behind the railing', '企喺欄杆後面'], remedy: ['footbridge', '行人天橋', 'Footbridge', '行人天橋'] },
   { id: 'helmet', row: 'front', danger: ['騎單車沒戴頭盔', 'Cycling with no helmet', '踩單車冇戴頭盔'], advice: '踩單車要戴頭盔。', safe: ['騎單車戴頭盔', 'Cycling in a helmet', '踩單車戴住頭盔'], remedy: ['helmet', '頭盔', 'Helmet', '頭盔'] },
   { id: 'phone', row: 'front', danger: ['邊走邊看手機', 'Walking with eyes on a phone', '一路行一路睇手機'], advice: '行路要望前面，收好手機。', safe: ['走路看着前面', 'Looking ahead', '行路望住前面'], remedy: ['phone_bag', '收好手機', 'Put the phone away', '將手機放入袋'] },
   { id: 'manhole', row: 'front', danger: ['路上有洞', 'An open hole', '路上面有個大窿'], advice: '見到地下有窿，要兜路行。', safe: ['避開圍好的洞', 'Keeping clear of a fenced hole', '個窿圍好咗，企開啲'], remedy: ['barrier', '圍欄', 'Barrier', '圍欄'] },

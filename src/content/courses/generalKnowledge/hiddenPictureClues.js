@@ -48,7 +48,7 @@ export const VEHICLE_CLUES = [
     ['ferry', '坐咩可以喺海面過海呀？', '坐甚麼可以在海面過海？', 'What sails across the harbour?'],
     ['mtr_train', '喺地底行，好多卡，係咩車呀？', '甚麼車在地底行駛？', 'What runs under the ground?', { readings: { 行: 'haang4', 卡: 'kaa1' } }],
     ['aeroplane', '有兩隻翼，飛上天，係咩嚟㗎？', '甚麼有兩隻翼，飛上天？', 'What has two wings and flies?'],
-    ['bicycle', '兩個轆，用腳踩，係咩車呀？', '甚麼車有兩個輪，用腳踏？', 'What has two wheels and pedals?'],
+    ['bicycle', '兩個轆，用腳踩，係咩車呀？', '甚麼車有兩個輪子，用腳踏？', 'What has two wheels and pedals?'],
   ],
   [
     ['ambulance', '送病人去醫院嘅係咩車呀？', '甚麼車送病人到醫院？', 'What rushes people to hospital?', { excludedIds: ['helicopter'] }],
@@ -57,7 +57,7 @@ export const VEHICLE_CLUES = [
     ['cable_car', '吊喺半空，慢慢上山，係咩車呀？', '甚麼車吊在半空上山？', 'What hangs from a wire up the hill?'],
     ['lorry', '運好多貨嘅係咩車呀？', '甚麼車運載很多貨物？', 'What carries heavy loads by road?'],
     ['sailing_boat', '有風吹就識行，係咩船呀？', '甚麼船靠風前進？', 'Which boat is pushed by the wind?', { readings: { 行: 'haang4' } }],
-    ['motorbike', '兩個轆，要戴頭盔，係咩車呀？', '甚麼車有兩個輪，要戴頭盔？', 'What has two wheels and an engine?'],
+    ['motorbike', '兩個轆，要戴頭盔，係咩車呀？', '甚麼車有兩個輪子，要戴頭盔？', 'What has two wheels and an engine?'],
     ['peak_tram', '沿住斜路軌上山頂，係咩車呀？', '甚麼車沿斜路軌上山頂？', 'What climbs steep rails to the Peak?', { readings: { 斜: 'ce3' }, excludedIds: ['cable_car'] }],
   ],
   [
@@ -87,7 +87,7 @@ export const WORKER_CLUES = [
   [
     ['hairdresser', '邊個返工要用風筒呀？', '誰工作時要用風筒？', 'Who works with this?', { hiddenId: 'hairdryer' }],
     ['dentist', '邊個用細細塊鏡睇你啲牙呀？', '誰用小鏡子檢查牙齒？', 'Who checks your teeth with this?', { hiddenId: 'dental_mirror', excludedIds: ['nurse'] }],
-    ['builder', '邊個用鎚仔起樓呀？', '誰用鎚子建房子？', 'Who builds homes with this?', { hiddenId: 'hammer' }],
+    ['builder', '邊個用錘仔起樓呀？', '誰用錘子建房子？', 'Who builds homes with this?', { hiddenId: 'hammer' }],
     ['police_officer', '邊個吹哨子指揮交通呀？', '誰吹哨子指揮交通？', 'Who directs traffic with this?', { hiddenId: 'whistle' }],
     ['nurse', '邊個幫我哋打防疫針呀？', '誰替我們打防疫針？', 'Who gives us our jabs with this?', { hiddenId: 'syringe', excludedIds: ['dentist'] }],
     ['firefighter', '邊個坐呢架車去救人呀？', '誰坐這輛車去救人？', 'Who rides to the rescue in this?', { hiddenId: 'fire_engine', excludedIds: ['nurse', 'police_officer'] }],
@@ -123,13 +123,13 @@ export const LANDMARK_CLUES = [
   [
     ['big_buddha', '喺大嶼山，行二百幾級樓梯上去睇咩呀？', '在大嶼山走二百多級樓梯看甚麼？', 'What is up more than 200 steps on Lantau?', { readings: { 行: 'haang4', 大嶼山: 'daai6 jyu4 saan1' } }],
     ['clock_tower', '尖沙咀舊火車站留低咗咩呀？', '尖沙咀舊火車站留下了甚麼？', 'What is left of the old railway station?'],
-    ['tsing_ma_bridge', '邊度連接青衣同馬灣呀？', '甚麼連接青衣和馬灣？', 'What joins Tsing Yi to Ma Wan?'],
+    ['tsing_ma_bridge', '咩嘢連接青衣同馬灣呀？', '甚麼連接青衣和馬灣？', 'What joins Tsing Yi to Ma Wan?'],
     ['lion_rock', '九龍同沙田中間有邊座山呀？', '九龍和沙田之間有哪座山？', 'Which hill is between Kowloon and Sha Tin?'],
     ['victoria_peak', '港島最高嘅山係邊座呀？', '香港島最高的山是哪一座？', 'Which is the highest hill on Hong Kong Island?'],
     ['victoria_harbour', '港島同九龍中間係咩呀？', '香港島和九龍之間是甚麼？', 'What lies between the Island and Kowloon?'],
-    ['bun_tower', '長洲太平清醮有咩睇呀？', '長洲太平清醮有甚麼看？', 'What do you see at the Cheung Chau festival?', { readings: { 長洲: 'coeng4 zau1' } }],
+    ['bun_tower', '長洲太平清醮有咩睇呀？', '長洲太平清醮可以看到甚麼？', 'What do you see at the Cheung Chau festival?', { readings: { 長洲: 'coeng4 zau1' } }],
     ['tai_o', '大嶼山邊條漁村出名賣蝦醬呀？', '大嶼山哪條漁村以蝦醬聞名？', 'Which fishing village makes shrimp paste?', { readings: { 大嶼山: 'daai6 jyu4 saan1', 出名: 'ceot1 meng2' } }],
-    ['golden_bauhinia', '灣仔邊度朝朝都有升旗禮呀？', '灣仔哪裏每早舉行升旗禮？', 'Where in Wan Chai is the flag raised?', { readings: { 朝朝: 'ziu1 ziu1' }, excludedIds: ['victoria_harbour'] }],
+    ['golden_bauhinia', '灣仔邊度朝朝都有升旗禮呀？', '灣仔哪裏每天早上舉行升旗禮？', 'Where in Wan Chai is the flag raised?', { readings: { 朝朝: 'ziu1 ziu1' }, excludedIds: ['victoria_harbour'] }],
     ['observation_wheel', '喺中環海旁，坐咩可以升上半空呀？', '在中環海旁坐甚麼可以升上半空？', 'What lifts you high beside the sea in Central?', { readings: { 中環: 'zung1 waan4' }, excludedIds: ['victoria_peak', 'victoria_harbour'] }],
   ],
   [
@@ -142,6 +142,6 @@ export const LANDMARK_CLUES = [
     ['clock_tower', '邊個景點同呢樣嘢一樣，話你知幾點呀？', '哪個景點和它一樣會報時？', 'Which landmark does the same job as this?', { hiddenId: 'clock' }],
     ['tai_o', '去邊條漁村坐船，有機會見到佢呀？', '到哪條漁村坐船，有機會看見牠？', 'From which village do boats go to spot this?', { hiddenId: 'dolphin' }],
     ['tsing_ma_bridge', '呢架車去大嶼山，要經邊度過海呀？', '這輛車去大嶼山，要經哪裏過海？', 'How does this cross the sea to Lantau?', { hiddenId: 'bus', readings: { 大嶼山: 'daai6 jyu4 saan1' }, excludedIds: ['victoria_harbour'] }],
-    ['golden_bauhinia', '邊個雕塑同呢樣嘢一樣有花瓣呀？', '哪座雕塑和它一樣，是一朵花？', 'Which statue is one of these?', { hiddenId: 'flower', readings: { 花瓣: 'faa1 faan2' }, excludedIds: ['big_buddha'] }],
+    ['golden_bauhinia', '邊個雕塑同呢樣嘢一樣有花瓣呀？', '哪座雕塑和它一樣，是一朵花？', 'Which statue is shaped like this?', { hiddenId: 'flower', readings: { 花瓣: 'faa1 faan2' }, excludedIds: ['big_buddha'] }],
   ],
 ];

@@ -37,16 +37,16 @@ const TASKS = {
     }),
   },
   repeat: {
-    prompt: { zhHant: '按規律，掛上欠了的燈籠。', en: 'Hang the lanterns that fit the pattern.' },
+    prompt: { zhHant: '按規律，掛上缺少的燈籠。', en: 'Hang the lanterns that fit the pattern.' },
     promptAudio: createCantoneseClip('睇吓啲燈籠點樣排，空位應該掛邊個呢？'),
     learningItem: defineSkill({
       id: 'continue-repeating-patterns',
       name: { zhHant: '延續重複的規律', en: 'Continuing a repeating pattern' },
-      homeTip: { zhHant: '用匙和筷子排出規律，邊排邊唸，請孩子接下去。', en: 'Lay out spoon, fork, spoon, fork, saying each aloud, and let your child carry on.' },
+      homeTip: { zhHant: '用湯匙和叉子排出規律，邊排邊唸，請孩子接下去。', en: 'Lay out spoon, fork, spoon, fork, saying each aloud, and let your child carry on.' },
     }),
   },
   grow: {
-    prompt: { zhHant: '一行比一行長，欠了甚麼？', en: 'Each row grows. Which lanterns are missing?' },
+    prompt: { zhHant: '一行比一行長，少了甚麼？', en: 'Each row grows. Which lanterns are missing?' },
     promptAudio: createCantoneseClip('啲燈籠一行比一行多，空位應該掛邊個呢？', { 行: 'hong4' }),
     learningItem: defineSkill({
       id: 'continue-growing-patterns',

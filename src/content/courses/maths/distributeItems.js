@@ -85,7 +85,7 @@ function createEqualShareTask([guestCount, treatCount], treat) {
       ? ['每人一樣多，不夠分的留下。', 'Share out as many as you can, equally.']
       : [`分完${treat.chinese}，每人要一樣多。`, 'Share them all out equally.'],
     speech: hasRemainder
-      ? '每人要一樣多。分到唔夠每人再多一個，就留返喺月餅盒度。'
+      ? '每人要一樣多。唔夠分嘅，就留返喺月餅盒度。'
       : `分晒啲${treat.spoken}，每人要一樣多。`,
     successSpeech: `每人有${formatQuantity(share)}個！`,
     learningItem: SKILLS.shareEqually,

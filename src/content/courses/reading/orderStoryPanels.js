@@ -89,7 +89,7 @@ function createPromptFields({ why }, { asksWhy, hasIntruder }) {
   }
   const [spoken, zhHant, en] = why;
   return {
-    promptAudio: createCantoneseClip(spoken),
+    promptAudio: createCantoneseClip(spoken, { 嘅: 'ge2' }),
     ...(hasIntruder
       ? {
           prompt: {

@@ -47,7 +47,7 @@ export const PROCESS_STORIES = [
     ['將材料攪勻。', '把材料拌勻', 'They are mixed.'],
     ['放入焗爐焗。', '放進焗爐', 'The cake bakes.'],
     ['蛋糕插上蠟燭。', '插上蠟燭', 'The candles are lit.'],
-    ['食剩一件咋！', '只剩下一件', 'One slice is left.'],
+    ['食剩一件咋！', '只剩下一塊', 'One slice is left.'],
   ] },
   { id: 'frog', panels: [
     ['水入面有青蛙卵。', '水裏有青蛙卵', 'Frogspawn floats in the pond.'],
@@ -95,7 +95,7 @@ export const CAUSE_STORIES = [
   { id: 'balloon', intruderId: 'vase_2', why: ['點解氣球會喺樹上面嘅？', '氣球為甚麼在樹上？', 'Why is it in the tree?'], panels: [
     ['男仔拎住個氣球。', '男孩拿着氣球', 'A boy holds a balloon.'],
     ['大風吹走咗氣球。', '大風吹走氣球', 'The wind takes it.'],
-    ['氣球卡咗喺樹上面。', '氣球卡在樹上', 'It sticks in a tree.'],
+    ['氣球掛咗喺樹上面。', '氣球卡在樹上', 'It sticks in a tree.'],
     ['爸爸幫手攞氣球。', '爸爸幫忙拿氣球', 'Dad reaches for it.'],
     ['攞返氣球，唔該爸爸！', '取回氣球', 'He thanks Dad.'],
   ] },
@@ -118,7 +118,7 @@ export const CAUSE_STORIES = [
     ['佢大力一踢。', '他用力一踢', 'He kicks it hard.'],
     ['花樽跌爛咗。', '花瓶破了', 'The vase breaks.'],
     ['佢同媽媽講對唔住。', '他向媽媽道歉', 'He says sorry to Mum.'],
-    ['同媽媽一齊掃乾淨。', '一起打掃乾淨', 'They have swept up together.'],
+    ['媽媽掃走晒啲碎片。', '媽媽把碎片掃走', 'Mum has swept up the pieces.'],
   ] },
   { id: 'tooth', intruderId: 'tower_4', why: ['點解妹妹會牙痛嘅？', '妹妹為甚麼牙痛？', 'Why does her tooth hurt?'], panels: [
     ['妹妹食好多糖。', '妹妹吃很多糖果', 'A girl eats lots of sweets.'],

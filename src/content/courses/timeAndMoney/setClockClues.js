@@ -7,7 +7,7 @@ export const SKY_RIDDLES = [
   ['curved', 'moon', '誰彎彎的，像小船？', 'Who is curved like a little boat?', '邊個好似一隻彎彎嘅小船呀？'],
   ['dries', 'sun', '誰把衣服曬乾？', 'Who dries the washing?', '邊個幫我哋曬乾啲衫呀？'],
   ['bedtime', 'moon', '晚上，誰陪我們睡覺？', 'Who watches over us at bedtime?', '夜晚，邊個陪我哋瞓覺呀？'],
-  ['dazzles', 'sun', '誰亮得要戴太陽眼鏡？', 'Who is so bright that we need sunglasses?', '邊個光到我哋要戴黑眼鏡呀？'],
+  ['dazzles', 'sun', '誰亮得我們要戴太陽眼鏡？', 'Who is so bright that we need sunglasses?', '邊個光到我哋要戴太陽眼鏡呀？'],
   ['stars', 'moon', '誰和星星一起出來？', 'Who comes out with the stars?', '邊個同星星一齊出嚟呀？'],
 ].map(([id, wordId, zhHant, en, spoken]) => ({ id, wordId, prompt: { zhHant, en }, spoken }));
 

@@ -9,11 +9,11 @@ const createSkill = (id, name, homeTip) =>
 
 // prettier-ignore
 export const MONEY_SKILLS = {
-  oneCoinEach: createSkill('pay-one-coin-each', ['一個硬幣換一件東西', 'Giving one coin for each thing'], ['在家開小商店，每拿一件東西就付一張紙錢幣。', 'Play shops at home, paying one large paper coin for each thing.']),
+  oneCoinEach: createSkill('pay-one-coin-each', ['一個硬幣換一件東西', 'Giving one coin for each thing'], ['在家開小商店，每拿一件東西就付一個紙做的大硬幣。', 'Play shops at home, paying one large paper coin for each thing.']),
   countDollars: createSkill('count-one-dollar-coins', ['數一元硬幣', 'Counting $1 coins'], ['陪孩子把一元硬幣逐個放進錢箱，邊放邊數。', 'Count $1 coins aloud together as they drop into a money box.']),
   payToTen: createSkill('pay-to-ten-dollars', ['用硬幣付十元以內的價錢', 'Paying up to $10 with coins'], ['買麪包時，讓孩子從最大的硬幣數起，自己付錢。', 'At the bakery, let your child pay, counting on from the biggest coin.']),
   payToTwenty: createSkill('pay-to-twenty-dollars', ['用硬幣付二十元以內的價錢', 'Paying up to $20 with coins'], ['説一個價錢，一起找出兩種不同的付法。', 'Name a price and find two different ways to pay it.']),
-  matchCoins: createSkill('match-coins', ['配對相同的硬幣', 'Matching coins'], ['由大人拿着硬幣，請孩子指出一樣的；別讓孩子放進口。', 'Hold up coins and let your child point to two alike. Keep them away from mouths.']),
+  matchCoins: createSkill('match-coins', ['配對相同的硬幣', 'Matching coins'], ['由大人拿着硬幣，請孩子指出一樣的；別讓孩子放進口裏。', 'Hold up coins and let your child point to two alike. Keep them away from mouths.']),
   nameCoins: createSkill('name-coins', ['認識香港硬幣', 'Naming Hong Kong coins'], ['一起摸摸硬幣：哪個有花邊？哪個最厚？', 'Feel coins together: which has a wavy edge, and which is thickest?']),
   swapCoins: createSkill('swap-equal-values', ['換成等值的硬幣', 'Swapping coins of equal value'], ['玩找換店：用幾個小面額硬幣換一個五元。', 'Play banks: swap several small coins for one $5 coin.']),
   giveChange: createSkill('give-change', ['用十元找錢', 'Giving change from $10'], ['讓孩子當店員，由價錢數到十元來找錢。', 'Let your child be the shopkeeper and count up from the price to $10.']),

@@ -25,7 +25,7 @@ export const DAY_AND_NIGHT_CLUES = [
     ['day', 'kite', '到草地放風箏。', 'We fly a kite.', '去草地放風箏。'],
     ['day', 'beach', '到沙灘曬太陽。', 'We play on the sunny beach.', '去沙灘曬太陽。'],
     ['day', 'sun_hat', '戴上太陽帽出門。', 'We go out in a sun hat.', '戴太陽帽出街。'],
-    ['night', 'sleep', '一覺睡到天亮。', 'We sleep until morning.', '瞓覺瞓到天光。'],
+    ['night', 'sleep', '全家人都睡着了。', 'The whole family is asleep.', '全家人都瞓着咗喇。'],
     ['night', 'pyjamas', '換上睡衣，準備睡覺。', 'We put on pyjamas for bed.', '換睡衣，準備瞓覺。'],
     ['night', 'read', '聽睡前故事。', 'We hear a bedtime story.', '聽完故仔就瞓覺。'],
     ['night', 'rice', '吃完晚飯了。', 'We have finished dinner.', '食完晚飯喇。'],
@@ -66,7 +66,7 @@ export const PART_OF_DAY_CLUES = [
     ['evening', 'star', '抬頭數星星。', 'We count the stars.', '抬高頭數星星。'],
   ],
   [
-    ['morning', 'clock', '一天開始的時候。', 'The day is beginning.', '新嘅一日啱啱開始。'],
+    ['morning', 'clock', '新的一天開始了。', 'The day is beginning.', '新嘅一日啱啱開始。'],
     ['morning', 'draw', '早餐之後，午飯之前。', 'After breakfast, before lunch.', '食咗早餐，仲未食晏。'],
     ['morning', 'bird', '黑夜剛剛過去。', 'The night has just ended.', '黑夜啱啱過去，雀仔起身唱歌。'],
     ['afternoon', 'kick', '午飯之後，天黑之前。', 'After lunch, before dark.', '食咗晏，仲未天黑。'],
@@ -84,7 +84,7 @@ export const SEASON_CLUES = defineClues([
   ['summer', 'swim', '天氣很熱，去游泳。', 'It is hot, so we swim.', '天氣好熱，去游水。'],
   ['summer', 'watermelon', '放暑假，吃西瓜。', 'We eat watermelon in the long holiday.', '放暑假，食西瓜。'],
   ['autumn', 'kite', '天氣轉涼，樹葉變黃。', 'It turns cool and the leaves go yellow.', '天氣開始涼，樹葉變黃。'],
-  ['autumn', 'mooncake', '吃月餅，賞月亮。', 'We eat mooncakes under the full moon.', '食月餅，賞月。'],
+  ['autumn', 'mooncake', '吃月餅，賞明月。', 'We eat mooncakes under the full moon.', '食月餅，賞月。'],
   ['winter', 'scarf', '天氣很冷，要戴圍巾。', 'It is cold, so we wear a scarf.', '天氣好凍，要戴頸巾。'],
   ['winter', 'christmas_tree', '聖誕節到了。', 'It is Christmas.', '聖誕節到喇。'],
 ]);
@@ -99,6 +99,6 @@ export const FESTIVAL_CLUES = defineClues([
   ['dragon-boat', 'drum', '打着鼓，划船比賽。', 'Boats race to the beat of a drum.', '一路打鼓，一路扒船比賽。'],
   ['mid-autumn', 'lantern', '提着燈籠賞月。', 'We carry lanterns and look at the moon.', '攞住燈籠去賞月。'],
   ['mid-autumn', 'moon', '聽嫦娥奔月的故事。', 'We hear how Chang’e flew to the moon.', '聽嫦娥奔月嘅故仔。'],
-  ['winter-solstice', 'family', '黑夜最長，一家吃團圓飯。', 'Families dine together on the longest night.', '一年入面夜晚最耐嗰日，一家人做冬。'],
+  ['winter-solstice', 'family', '黑夜最長，一家吃團圓飯。', 'Families dine together on the longest night.', '一年入面夜晚最長嗰日，一家人做冬。'],
   ['christmas', 'gift', '白鬍子老人來送禮物。', 'A man with a white beard brings presents.', '白鬍鬚嘅老人家，坐鹿車嚟派禮物。'],
 ]);

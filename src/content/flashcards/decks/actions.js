@@ -12,7 +12,12 @@ export const ACTIONS_DECK = {
     ['sit', '請坐在我旁邊。', 'Please sit next to me.', { 請: 'cing2' }],
     ['stand', '企鵝在冰上站立。', 'The penguin stands on the ice.'],
     ['read', '我在圖書館看書。', 'I read in the library.'],
-    ['write', '寫字要坐得直。', 'Sit up straight when you write.'],
+    [
+      'write',
+      '寫字要坐得直。',
+      'Sit up straight when you write.',
+      { 坐: 'zo6' },
+    ],
     ['draw', '我最喜歡畫畫。', 'I like drawing best.'],
     ['sing', '妹妹一邊走，一邊唱歌。', 'My little sister sings as she walks.'],
     ['dance', '我們跟着音樂跳舞。', 'We dance to the music.'],

@@ -3,7 +3,7 @@ export const CLOTHES_DECK = {
   title: { zhHant: '衣物', en: 'Clothes' },
   illustration: 'raincoat',
   rows: [
-    ['t_shirt', '我的汗衫濕透了。', 'My T-shirt is soaking wet.'],
+    ['t_shirt', '我的短袖衫濕透了。', 'My T-shirt is soaking wet.'],
     ['trousers', '這條長褲有兩個口袋。', 'These trousers have two pockets.'],
     ['shorts', '天氣熱，穿短褲。', 'It is hot, so wear shorts.'],
     ['dress', '姐姐的連衣裙真漂亮。', 'My sister’s dress is so pretty.'],

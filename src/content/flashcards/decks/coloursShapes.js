@@ -3,7 +3,7 @@ export const COLOURS_SHAPES_DECK = {
   title: { zhHant: '顏色和形狀', en: 'Colours and Shapes' },
   illustration: 'star_shape',
   rows: [
-    ['red', '利是是紅色的。', 'A lucky packet is red.'],
+    ['red', '消防車是紅色的。', 'A fire engine is red.'],
     ['yellow', '小雞的毛是黃色的。', 'A chick’s feathers are yellow.'],
     ['blue', '天空是藍色的。', 'The sky is blue.'],
     ['green', '綠色的燈亮了。', 'The green light is on.'],

@@ -27,6 +27,7 @@ export const FESTIVALS_DECK = {
       'mooncake',
       '我們一邊賞月，一邊吃月餅。',
       'We eat mooncake as we watch the moon.',
+      { 賞月: 'soeng2 jyut6' },
     ],
     ['lantern', '我有一個白兔燈籠。', 'I have a rabbit lantern.'],
     [

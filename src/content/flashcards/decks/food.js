@@ -6,7 +6,7 @@ export const FOOD_DECK = {
     ['rice', '我吃了一碗米飯。', 'I have eaten a bowl of rice.'],
     ['bread', '麪包剛剛出爐。', 'The bread is fresh from the oven.'],
     ['egg', '雞蛋很容易打破。', 'Eggs break easily.'],
-    ['milk', '我睡前喝牛奶。', 'I drink milk before bed.'],
+    ['milk', '我早上喝牛奶。', 'I drink milk in the morning.'],
     ['water', '請給我一杯水。', 'A glass of water, please.', { 請: 'cing2' }],
     ['juice', '這杯果汁真甜。', 'This juice is so sweet.'],
     ['cake', '蛋糕上有五枝蠟燭。', 'There are five candles on the cake.'],

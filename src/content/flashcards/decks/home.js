@@ -5,10 +5,20 @@ export const HOME_DECK = {
   rows: [
     ['bed', '我的牀很舒服。', 'My bed is very comfy.'],
     ['table', '我幫忙抹桌子。', 'I help to wipe the table.'],
-    ['chair', '我搬椅子給婆婆坐。', 'I bring a chair for Grandma.'],
+    [
+      'chair',
+      '我搬椅子給婆婆坐。',
+      'I bring a chair for Grandma.',
+      { 坐: 'zo6' },
+    ],
     ['door', '有人在敲門。', 'Someone is knocking at the door.'],
     ['window', '窗外有一隻小鳥。', 'There is a bird outside the window.'],
-    ['sofa', '一家人坐在沙發上。', 'The whole family sits on the sofa.'],
+    [
+      'sofa',
+      '一家人坐在沙發上。',
+      'The whole family sits on the sofa.',
+      { 坐: 'zo6' },
+    ],
     [
       'lamp',
       '天黑了，請開燈。',
@@ -30,7 +40,7 @@ export const HOME_DECK = {
     ['spoon', '我用湯匙喝湯。', 'I eat my soup with a spoon.'],
     ['chopsticks', '我在學用筷子。', 'I am learning to use chopsticks.'],
     ['toothbrush', '我的牙刷是藍色的。', 'My toothbrush is blue.'],
-    ['towel', '我用毛巾擦乾手。', 'I dry my hands on the towel.'],
+    ['towel', '我用毛巾抹乾手。', 'I dry my hands on the towel.'],
     ['electric_fan', '風扇吹來涼風。', 'The electric fan blows cool air.'],
     ['key', '媽媽用鑰匙開門。', 'Mummy opens the door with a key.'],
   ],

@@ -7,7 +7,7 @@ export const MORE_ANIMALS_DECK = {
     ['mouse', '老鼠鑽進小洞。', 'The mouse slips into a hole.'],
     ['bee', '蜜蜂忙着採花蜜。', 'The bee is busy collecting nectar.'],
     ['hen', '母雞生了一隻蛋。', 'The hen has laid an egg.'],
-    ['rooster', '公雞一早就啼叫。', 'The rooster crows early in the morning.'],
+    ['rooster', '公雞一早就啼叫。', 'The cockerel crows early in the morning.'],
     ['zebra', '斑馬有黑白的條紋。', 'A zebra has black and white stripes.'],
     ['snake', '蛇沒有腳。', 'A snake has no legs.'],
     [

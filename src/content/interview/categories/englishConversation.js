@@ -87,7 +87,7 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
       caption: "你最喜歡甚麼顏色？ | What's your favourite colour?",
       answer: '我最喜歡藍色。 | My favourite colour is blue.',
       followUp:
-        '你找到那種顏色的東西嗎？ | Can you find something in that colour?',
+        '你找得到那種顏色的東西嗎？ | Can you find something in that colour?',
       tip: 'blue 和 green 開頭的兩個音都要讀出。 | Sound both opening consonants in "blue" and "green".',
     },
     {
@@ -268,7 +268,7 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
       illustration: 'interview_playground',
       caption: '你在遊樂場看見甚麼？ | What can you see in the playground?',
       answer:
-        '我看見滑梯、鞦韆和一隻狗。 | I can see a slide, a swing and a dog.',
+        '我看見滑梯、秋千和一隻狗。 | I can see a slide, a swing and a dog.',
       followUp: '那裏有多少個小朋友？ | How many children are there?',
       tip: '輪流説 I can see…，每人一樣。 | Take turns with "I can see…".',
     },
@@ -364,7 +364,7 @@ export const ENGLISH_CONVERSATION = defineInterviewCategory({
       key: 'riddle',
       illustration: 'interview_english_riddle',
       caption:
-        '我很高，脖子很長。我是誰？ | I am tall and I have a long neck. What am I?',
+        '我很高，頸很長。我是誰？ | I am tall and I have a long neck. What am I?',
       answer: '你是長頸鹿！ | You are a giraffe!',
       followUp:
         '你可以形容另一隻動物嗎？ | Can you tell me about another animal?',

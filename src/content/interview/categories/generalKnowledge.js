@@ -42,7 +42,7 @@ export const GENERAL_KNOWLEDGE = defineInterviewCategory({
       key: 'dentist',
       illustration: 'teeth',
       speech: '牙痛要去搵邊個呀？',
-      caption: '牙痛要找誰？ | Who do you see for a toothache?',
+      caption: '牙痛要找誰？ | Who do you see for toothache?',
       answer: '要去睇牙醫。 | The dentist.',
       followUp: '點樣先唔會蛀牙呀？ | How do you keep your teeth healthy?',
       tip: '把牙醫説成幫忙的人，不要用來嚇孩子。 | Present the dentist as a helper, never as a threat.',
@@ -324,7 +324,7 @@ export const GENERAL_KNOWLEDGE = defineInterviewCategory({
       illustration: 'interview_general_float',
       speech: '膠鴨仔同鎖匙放落水，邊樣會浮呀？',
       caption:
-        '膠鴨和鑰匙放進水裏，哪個會浮？ | Which floats, a rubber duck or a key?',
+        '玩具鴨和鑰匙放進水裏，哪個會浮？ | Which floats, a rubber duck or a key?',
       answer: '膠鴨仔會浮，鎖匙會沉。 | The duck floats and the key sinks.',
       followUp: '仲有啲咩會浮呀？ | What else floats?',
       tip: '洗澡時在大人陪同下試一試。 | Try it together at bath time.',
@@ -344,11 +344,11 @@ export const GENERAL_KNOWLEDGE = defineInterviewCategory({
     {
       key: 'scissors',
       illustration: 'scissors',
-      speech: '將較剪遞俾人，要點樣先安全呀？',
+      speech: '將鉸剪遞俾人，要點樣先安全呀？',
       caption: '怎樣把剪刀遞給別人才安全？ | How do you pass scissors safely?',
       answer:
-        '合埋把較剪，將手柄向住人哋。 | Close them and offer the handles.',
-      followUp: '可唔可以攞住較剪跑呀？ | May you run with scissors?',
+        '合埋把鉸剪，將手柄向住人哋。 | Close them and offer the handles.',
+      followUp: '可唔可以攞住鉸剪跑呀？ | May you run with scissors?',
       tip: "用兒童剪刀示範一次。 | Demonstrate with children's scissors.",
     },
     {

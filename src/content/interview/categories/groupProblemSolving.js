@@ -136,7 +136,7 @@ export const GROUP_PROBLEM_SOLVING = defineInterviewCategory({
       illustration: 'plastic_bottle',
       speech: '空膠樽除咗裝水，仲可以有咩用呀？',
       caption:
-        '空膠樽除了盛水，還有甚麼用？ | What can an empty bottle do besides hold water?',
+        '空膠瓶除了盛水，還有甚麼用？ | What can an empty bottle do besides hold water?',
       answer:
         '可以種花，放啲豆入去仲可以做沙槌。 | It can be a plant pot, or a shaker with beans inside.',
       followUp: '有十個嘅話，可以玩咩呀？ | What could you play with ten?',
@@ -191,9 +191,9 @@ export const GROUP_PROBLEM_SOLVING = defineInterviewCategory({
     {
       key: 'swing-rule',
       illustration: 'interview_one_swing',
-      speech: '三個人得一個鞦韆，你會定咩規則呀？',
+      speech: '三個人得一個千秋，你會定咩規則呀？',
       caption:
-        '三個人只有一個鞦韆，你會訂甚麼規則？ | Three children, one swing. What rule would you make?',
+        '三個人只有一個秋千，你會訂甚麼規則？ | Three children, one swing. What rule would you make?',
       answer:
         '每人盪二十下，等緊嘅人幫手數。 | Twenty swings each, and those waiting do the counting.',
       followUp: '邊個玩先，點決定呀？ | How do you decide who goes first?',

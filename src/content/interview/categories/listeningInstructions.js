@@ -67,11 +67,11 @@ export const LISTENING_INSTRUCTIONS = defineInterviewCategory({
       key: 'order',
       format: 'traditional',
       illustration: 'interview_listening_order',
-      speech: '順住次序指：擦膠、較剪、鉛筆。',
+      speech: '順住次序指：擦膠、鉸剪、鉛筆。',
       caption:
-        '依次序指：橡皮、剪刀、鉛筆。 | Point in this order: rubber, scissors, pencil.',
+        '依次序指：橡皮擦、剪刀、鉛筆。 | Point in this order: rubber, scissors, pencil.',
       answer:
-        '（指擦膠、較剪、鉛筆） | (Points to the rubber, scissors and pencil.)',
+        '（指擦膠、鉸剪、鉛筆） | (Points to the rubber, scissors and pencil.)',
       followUp: "邊一樣我冇講過呀？ | Which one didn't I say?",
       tip: '教孩子小聲複述，幫助記憶。 | Whispering the list helps to hold it in mind.',
     },
@@ -214,7 +214,7 @@ export const LISTENING_INSTRUCTIONS = defineInterviewCategory({
       key: 'except',
       format: 'traditional',
       illustration: 'interview_listening_except',
-      speech: '除咗螃蟹，其他動物都指一次。',
+      speech: '除咗隻蟹，其他動物都指一次。',
       caption:
         '除了螃蟹，其他動物都指一次。 | Point to every animal except the crab.',
       answer: '（指魚、鯨魚、馬） | (Points to the fish, whale and horse.)',

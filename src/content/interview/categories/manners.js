@@ -191,7 +191,7 @@ export const MANNERS = defineInterviewCategory({
       illustration: 'interview_new_year',
       speech: '拜年收利是嗰陣，你會講咩呀？',
       caption:
-        '拜年收紅封包時，你會説甚麼？ | What do you say when you are given a red packet?',
+        '拜年收利是時，你會説甚麼？ | What do you say when you are given a red packet?',
       answer:
         '恭喜發財，身體健康！多謝嫲嫲！ | Happy New Year and good health! Thank you, Grandma!',
       followUp: '可唔可以即刻拆開嚟睇呀？ | Should you open it straight away?',

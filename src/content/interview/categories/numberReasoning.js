@@ -151,7 +151,7 @@ export const NUMBER_REASONING = defineInterviewCategory({
       illustration: 'interview_number_legs',
       speech: '一隻雞仔同一隻狗，一共有幾多隻腳？',
       caption:
-        '一隻小雞和一隻狗，共有多少隻腳？ | How many legs do a chick and a dog have together?',
+        '一隻小雞和一隻狗，共有多少隻腳？ | How many legs do a chick and a dog have altogether?',
       answer: '雞仔兩隻，狗四隻，一共六隻腳。 | Two and four make six legs.',
       followUp: '再嚟多隻雞仔呢？ | What if another chick comes?',
       tip: "先分別説出各有多少，再合起來。 | Say each animal's number first, then combine them.",
@@ -192,7 +192,8 @@ export const NUMBER_REASONING = defineInterviewCategory({
         '火箭要升空了，請由十倒數到一。 | The rocket is ready. Count down from ten to one.',
       answer:
         '十、九、八、七、六、五、四、三、二、一！ | Ten, nine, eight, seven, six, five, four, three, two, one!',
-      followUp: '七前面係邊個數呀？ | Which number comes just before seven?',
+      followUp:
+        '由一數起，七前面係邊個數呀？ | Counting up, which number comes just before seven?',
       tip: '乘升降機下樓時，一起看着樓層倒數。 | Count the floors down together in the lift.',
     },
     {
@@ -303,7 +304,8 @@ export const NUMBER_REASONING = defineInterviewCategory({
       key: 'clock',
       illustration: 'interview_three_oclock',
       speech: '睇吓個鐘，而家幾點呀？',
-      caption: '看看時鐘，現在是幾時？ | Look at the clock. What time is it?',
+      caption:
+        '看看時鐘，現在是甚麼時間？ | Look at the clock. What time is it?',
       answer: "而家三點。 | It's three o'clock.",
       followUp: '過多一個鐘係幾點呀？ | What time will it be in an hour?',
       tip: '先看短針，再看長針是否指着十二。 | Read the short hand first, then check that the long one is on twelve.',

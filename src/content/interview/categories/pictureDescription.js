@@ -105,7 +105,7 @@ export const PICTURE_DESCRIPTION = defineInterviewCategory({
       caption:
         '説説遊樂場裏每個小朋友在玩甚麼。 | Say what each child in the playground is doing.',
       answer:
-        '妹妹玩滑梯，一個男仔追住個波，另一個盪鞦韆。 | One is on the slide, one is chasing a ball and one is on the swing.',
+        '妹妹玩滑梯，一個男仔追住個波，另一個打千秋。 | One is on the slide, one is chasing a ball and one is on the swing.',
       followUp: '你最想同邊個玩呀？ | Who would you like to play with?',
       tip: '每個人物配一個動詞。 | Give each person one action word.',
     },
@@ -117,7 +117,7 @@ export const PICTURE_DESCRIPTION = defineInterviewCategory({
       caption:
         '追着球的男孩要小心甚麼？ | What should the boy chasing the ball watch out for?',
       answer:
-        "佢唔好跑得太近鞦韆，會俾人撞到㗎。 | He mustn't run too near the swing or he'll be hit.",
+        "佢唔好跑得太近個千秋，會俾人撞到㗎。 | He mustn't run too near the swing or he'll be hit.",
       followUp: '你會點樣提佢呀？ | How would you warn him?',
       tip: '請孩子想想下一秒可能發生甚麼。 | Ask what might happen in the next moment.',
     },
@@ -131,6 +131,7 @@ export const PICTURE_DESCRIPTION = defineInterviewCategory({
         "佢哋買緊水果，個女指住啲橙。 | They're buying fruit. The girl is pointing at the oranges.",
       followUp: '佢會點樣同姨姨講呀？ | What will she say to the seller?',
       tip: '留意人物的手指向哪裏。 | Notice where people are pointing.',
+      readings: { 個女: 'go3 neoi2' },
     },
     {
       key: 'market-count',
@@ -312,7 +313,7 @@ export const PICTURE_DESCRIPTION = defineInterviewCategory({
       illustration: 'interview_planting',
       speech: '女仔同公公喺花園做緊咩呀？',
       caption:
-        '女孩和外公在花園做甚麼？ | What are the girl and her grandpa doing?',
+        '女孩和公公在花園做甚麼？ | What are the girl and her grandpa doing?',
       answer:
         "女仔幫棵苗淋水，公公喺旁邊教佢。 | She's watering a seedling and Grandpa is showing her how.",
       followUp: '邊個飛咗嚟探佢哋呀？ | Who has flown in to visit?',

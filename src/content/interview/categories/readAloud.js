@@ -171,6 +171,7 @@ export const READ_ALOUD = defineInterviewCategory({
       followUp:
         '你喺邊度見過「巴士」兩個字呀？ | Where have you seen the word for bus?',
       tip: '街上的站牌和招牌都是認字卡。 | Street signs and bus stops make good flashcards.',
+      readings: { 坐: 'zo6' },
     },
     {
       key: 'teacher',

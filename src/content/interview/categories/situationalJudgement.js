@@ -282,9 +282,9 @@ export const SITUATIONAL_JUDGEMENT = defineInterviewCategory({
       key: 'one-swing',
       format: 'dss',
       illustration: 'interview_one_swing',
-      speech: '有個小朋友玩咗好耐鞦韆都唔落嚟，你會點做？',
+      speech: '有個小朋友玩咗好耐千秋都唔落嚟，你會點做？',
       caption:
-        '有小朋友一直佔着鞦韆，你會怎樣做？ | A child has been on the swing for ages. What do you do?',
+        '有小朋友一直佔着秋千，你會怎樣做？ | A child has been on the swing for ages. What do you do?',
       answer:
         '我會問佢：「你盪多十下就到我，好唔好呀？」 | I ask, "Ten more swings and then my turn, all right?"',
       followUp: '等嗰陣你可以做啲咩呀？ | What can you do while you wait?',
@@ -333,7 +333,7 @@ export const SITUATIONAL_JUDGEMENT = defineInterviewCategory({
       illustration: 'interview_dinner',
       speech: '婆婆夾咗你唔鍾意食嘅菜俾你，你會點做呀？',
       caption:
-        '外婆夾了你不愛吃的菜給你，你會怎樣做？ | Grandma gives you a vegetable you dislike. What do you do?',
+        '婆婆夾了你不愛吃的菜給你，你會怎樣做？ | Grandma gives you a vegetable you dislike. What do you do?',
       answer: '我會講唔該婆婆，試食一啖先。 | I thank her and try one bite.',
       followUp:
         "試完都唔鍾意，可以點講呀？ | What can you say if you still don't like it?",

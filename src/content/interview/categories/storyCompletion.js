@@ -215,7 +215,7 @@ export const STORY_COMPLETION = defineInterviewCategory({
     {
       key: 'nest',
       illustration: 'interview_nest_fall',
-      speech: '雀仔由鳥巢跌咗落嚟，佢仲未識飛，跟住點呢？',
+      speech: '雀仔由雀巢跌咗落嚟，佢仲未識飛，跟住點呢？',
       caption:
         "小鳥從巢裏掉下來，還不會飛，接着呢？ | A baby bird falls from its nest and can't fly. What next?",
       answer:
@@ -231,7 +231,7 @@ export const STORY_COMPLETION = defineInterviewCategory({
       caption:
         '門口有一份會動的禮物！打開後會怎樣？ | A present by the door is wriggling! What happens when it is opened?',
       answer:
-        "有隻識跳舞嘅玩具熊跳出嚟，原來係公公送嘅。 | Out jumps a dancing teddy. It's from Grandpa.",
+        "有隻識跳舞嘅啤啤熊跳出嚟，原來係公公送嘅。 | Out jumps a dancing teddy. It's from Grandpa.",
       followUp: '女仔會點樣多謝送禮嘅人呀？ | How will she thank the sender?',
       tip: '用「原來」揭曉謎底。 | Reveal the surprise with "it turned out".',
       readings: { 有份禮: 'jau5 fan6 lai5' },
@@ -299,7 +299,7 @@ export const STORY_COMPLETION = defineInterviewCategory({
     {
       key: 'island',
       illustration: 'interview_whale_and_boat',
-      speech: '鯨魚話要帶馬騮去一個秘密小島，嗰度係點㗎呢？',
+      speech: '鯨魚話要帶馬騮去一個秘密小島，嗰度係點樣嘅呢？',
       caption:
         '鯨魚要帶猴子到秘密小島，那裏是怎樣的？ | The whale takes Monkey to a secret island. What is it like?',
       answer:

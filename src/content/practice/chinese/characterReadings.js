@@ -9,7 +9,7 @@ export const JYUTPING_BY_CHARACTER = {
   姐: 'ze2', 婆: 'po4', 爺: 'je4', 弟: 'dai6', 叔: 'suk1', 阿: 'aa3', 姨: 'ji4', 妹: 'mui6', 祖: 'zou2',
   母: 'mou5', 家: 'gaa1', 人: 'jan4', 大: 'daai6', 小: 'siu2', 熱: 'jit6', 哭: 'huk1', 冷: 'laang5', 笑: 'siu3',
   高: 'gou1', 矮: 'ai2', 快: 'faai3', 慢: 'maan6', 黑: 'hak1', 白: 'baak6', 多: 'do1', 少: 'siu2', 開: 'hoi1',
-  關: 'gwaan1', 上: 'soeng6', 下: 'haa6', 長: 'coeng4', 短: 'dyun2', 夜: 'je6', 重: 'cung4', 輕: 'hing1', 吃: 'hek3',
+  關: 'gwaan1', 上: 'soeng6', 下: 'haa6', 長: 'coeng4', 短: 'dyun2', 夜: 'je6', 重: 'cung5', 輕: 'hing1', 吃: 'hek3',
   飯: 'faan6', 看: 'hon3', 書: 'syu1', 睡: 'seoi6', 覺: 'gaau3', 洗: 'sai2', 跑: 'paau2', 步: 'bou6', 游: 'jau4',
   泳: 'wing6', 唱: 'coeng3', 歌: 'go1', 喝: 'hot3', 寫: 'se2', 字: 'zi6', 踢: 'tek3', 球: 'kau4', 拍: 'paak3',
   跳: 'tiu3', 舞: 'mou5', 刷: 'caat3', 衣: 'ji1', 飛: 'fei1', 機: 'gei1', 西: 'sai1', 雪: 'syut3', 糕: 'gou1',

@@ -12,7 +12,7 @@ const PASSAGES = [
   ['哥哥吃蘋果。妹妹吃西瓜。', '妹妹吃甚麼？', 'What does the little sister eat?', '妹妹食咩呀？', 'watermelon apple banana'],
   ['媽媽喝水。弟弟喝牛奶。', '媽媽喝甚麼？', 'What does Mum drink?', '媽媽飲咩呀？', 'water milk juice'],
   ['爸爸坐巴士。媽媽坐電車。', '爸爸坐甚麼車？', 'What does Dad ride?', '爸爸搭咩車呀？', 'bus tram taxi'],
-  ['小貓吃魚。小馬吃草。', '誰吃草？', 'Who eats grass?', '邊個食草呀？', 'horse cat cow'],
+  ['小貓吃魚。小馬吃草。', '誰吃草？', 'Who eats grass?', '邊個食草呀？', 'horse cat dog'],
   ['小狗在門外。小貓在牀上。', '誰在牀上？', 'Who is on the bed?', '邊個喺牀上面呀？', 'cat dog rabbit'],
   ['我有氣球。姐姐有風箏。', '姐姐有甚麼？', 'What does the big sister have?', '家姐有咩呀？', 'kite balloon ball'],
   ['公公在看書。婆婆在唱歌。', '公公在做甚麼？', 'What is Grandpa doing?', '公公做緊咩呀？', 'read sing sleep'],
@@ -27,7 +27,7 @@ const PASSAGES = [
   ['媽媽是醫生。爸爸是老師。', '媽媽做甚麼工作？', 'What is Mum’s job?', '媽媽做咩工作㗎？', 'doctor teacher chef'],
   ['我先洗手。然後吃飯。', '我先做甚麼？', 'What do I do first?', '句子入面嘅小朋友，首先做咩呀？', 'wash_hands eat brush_teeth'],
   ['昨天下雨。今天是晴天。', '今天天氣怎樣？', 'What is the weather today?', '句子話，今日天氣係點呀？', 'sunny_day rain snow'],
-  ['小兔跑得快。烏龜走得慢。', '誰走得慢？', 'Who is slow?', '句子話，邊個行得慢呀？', 'turtle rabbit snail'],
+  ['小兔跑得快。烏龜走得慢。', '誰走得慢？', 'Who is slow?', '句子話，邊個行得慢呀？', 'turtle rabbit horse'],
   ['妹妹想上山。哥哥想看海。', '哥哥想去哪裏？', 'Where does the big brother want to go?', '哥哥想去邊度呀？', 'sea mountain school'],
 ];
 

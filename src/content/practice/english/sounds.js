@@ -73,16 +73,14 @@ function createMissingSoundQuestion({
 
 /** Each of `rows` is a word id and two wrong spellings; `findIndex(graphemes)` picks the hidden one. */
 function createMissingSoundQuestions({ rows, findIndex, prompt }) {
-  return rows
-    .map(splitIds)
-    .map(([wordId, ...distractors]) =>
-      createMissingSoundQuestion({
-        wordId,
-        graphemeIndex: findIndex(getWord(wordId).graphemes),
-        distractors,
-        prompt,
-      }),
-    );
+  return rows.map(splitIds).map(([wordId, ...distractors]) =>
+    createMissingSoundQuestion({
+      wordId,
+      graphemeIndex: findIndex(getWord(wordId).graphemes),
+      distractors,
+      prompt,
+    }),
+  );
 }
 
 export function createInitialSoundQuestions() {
@@ -169,7 +167,7 @@ export function createRhymeQuestions() {
       ...definePrompt(
         '哪一個和它押韻？',
         'Which one rhymes with it?',
-        '撳喇叭聽吓。邊個嘅尾音同呢個字一樣呀？',
+        '撳喇叭聽吓。邊個讀起嚟同呢個字押韻呀？',
       ),
       key: wordId,
       targetAudio: englishAudio,

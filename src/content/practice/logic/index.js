@@ -52,7 +52,7 @@ export const LOGIC_LADDER = defineLadder({
       title: ['簡單規律', 'Simple patterns'],
       illustration: 'zebra',
       homeTip: [
-        '把匙子和叉子相間排好，請孩子接下去。',
+        '把湯匙和叉子相間排好，請孩子接下去。',
         'Lay out spoon, fork, spoon, fork, and let your child carry on.',
       ],
       createQuestions: random =>

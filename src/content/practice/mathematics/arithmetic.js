@@ -64,7 +64,7 @@ function createHiddenQuestion({ total, shownCount, illustration, random }) {
   return createCardQuestion({
     ...definePrompt(
       `一共有${quantity}個，盒裏藏着多少個？`,
-      `There are ${total} in all. How many are in the box?`,
+      `There are ${total} altogether. How many are in the box?`,
       `一共有${quantity}個，個盒入面收埋咗幾多個呀？`,
       { 盒: 'hap2' },
     ),

@@ -93,8 +93,8 @@ export const MATHEMATICS_LADDER = defineLadder({
       title: ['五以內的組合', 'Bonds to 5'],
       illustration: 'hand',
       homeTip: [
-        '把五粒提子分在兩隻手，打開一隻，猜另一隻有多少。',
-        'Hide five grapes in two hands. Open one, and guess the other.',
+        '把五塊小積木分在兩隻手，打開一隻，猜另一隻有多少。',
+        'Hide five small blocks in two hands. Open one, and guess the other.',
       ],
       createQuestions: createBondQuestions,
     },

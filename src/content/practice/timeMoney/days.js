@@ -167,8 +167,8 @@ export function createWeekdayQuestions() {
 
 // prettier-ignore
 const MONTH_TASKS = [
-  { offsets: [-1, 0], prompt: definePrompt('下個月是幾月？', 'This is this month. Which month is next?', '下個月係幾月呢？今個月係') },
-  { offsets: [0, 1], prompt: definePrompt('上個月是幾月？', 'This is this month. Which was last month?', '上個月係幾月呢？今個月係') },
+  { offsets: [-1, 0], prompt: definePrompt('下個月是幾月？', 'Here is this month. What is next month?', '下個月係幾月呢？今個月係') },
+  { offsets: [0, 1], prompt: definePrompt('上個月是幾月？', 'Here is this month. What was last month?', '上個月係幾月呢？今個月係') },
 ];
 
 /** Draws a month of 30 days that starts in the column `firstColumn`, with `marker` in place of `markedDate`. */
