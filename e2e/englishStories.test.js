@@ -2,6 +2,7 @@ const { getClipId } = require('../scripts/audio/clipFiles');
 const { ENGLISH_STORIES } = require('../src/content/stories/english/stories');
 const { getWord } = require('../src/content/vocabulary');
 const { getStartedAudio, openApp } = require('./support/browser');
+const englishGestures = require('./support/englishGames');
 const {
   dragTestId,
   dragThrough,
@@ -10,10 +11,11 @@ const {
   tapTestId,
   waitForTestId,
 } = require('./support/gestures');
-const { createScreenQuery } = require('./support/player');
+const { createScreenQuery, playRound } = require('./support/player');
 
 const [story] = ENGLISH_STORIES;
 const DAY_1_ID = 'english-story-1-day-1';
+const DAY_2_ID = 'english-story-1-day-2';
 const SWIPE_PIXELS = 160;
 
 const openReader = () =>
@@ -42,7 +44,7 @@ async function waitForPlaybackCount(page, clip, expectedCount) {
   return countPlaybacks();
 }
 
-test('a free user completes Day 1 of story 1 by swiping and sliding', async () => {
+test('a free user completes Day 1 and then Day 2 of story 1 by real gestures', async () => {
   const page = await openApp({ query: { sample: 'free', language: 'en' } });
   await tapTestId(page, 'chapter-card-3');
   await tapTestId(page, `item-${DAY_1_ID}`);
@@ -65,6 +67,10 @@ test('a free user completes Day 1 of story 1 by swiping and sliding', async () =
   expect(
     await locateVisible(page, `item-${DAY_1_ID}`).getAttribute('aria-label'),
   ).toContain('completed');
+
+  await tapTestId(page, `item-${DAY_2_ID}`);
+
+  expect(await playRound(page, englishGestures)).toBe(2);
 });
 
 test('a swipe that starts on a word turns back a page and selects nothing', async () => {

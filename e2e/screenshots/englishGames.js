@@ -7,6 +7,9 @@ const {
 const { tapTestId, waitForTestId } = require('../support/gestures');
 const { createScreenQuery, revealQuestion } = require('../support/player');
 
+// In this sample, Day 1 of stories 1 to 3 is complete.
+const DAY_1_COMPLETE_SAMPLE = 'report';
+
 const showSuccess = createSuccessAction(englishGestures);
 const showHint = createHintAction(englishGestures);
 
@@ -19,7 +22,11 @@ async function openWordDialog(page) {
 function defineScreenshotById([name, questionId, act]) {
   return {
     name: `english-${name}`,
-    query: createScreenQuery('GamePlayer', { questionIds: [questionId] }),
+    query: createScreenQuery(
+      'GamePlayer',
+      { questionIds: [questionId] },
+      { sample: DAY_1_COMPLETE_SAMPLE },
+    ),
     prepare: async page => {
       const question = await revealQuestion(page);
       await act?.(page, question);
@@ -46,10 +53,10 @@ const QUESTION_SCREENSHOTS = [
   ['game-word-dialog', 'read-english-sentences.K1.3/elephant-on-mat', openWordDialog],
   ['day2-spelling', 'english-story-2-day-2/spell-egg'],
   ['day2-jigsaw', 'english-story-1-day-2/jigsaw-3'],
-  ['day2-jigsaw-success', 'english-story-6-day-2/jigsaw-8', showSuccess],
+  ['day2-jigsaw-success', 'english-story-3-day-2/jigsaw-2', showSuccess],
   ['day2-dictation', 'english-story-1-day-2/dictation-cat'],
-  ['day2-dictation-hint', 'english-story-6-day-2/dictation-queen', showHint],
-  ['day2-pair', 'english-story-6-day-2/pair-ship-sheep'],
+  ['day2-dictation-hint', 'english-story-3-day-2/dictation-bell', showHint],
+  ['day2-pair', 'english-story-3-day-2/pair-crown-clown'],
   ['day2-review', 'english-story-3-day-2/blend-hen'],
 ].map(defineScreenshotById);
 

@@ -13,6 +13,13 @@ import { GraphemeTile } from './GraphemeTile';
 const LONG_WORD_LENGTH = 8;
 // Up to this many tiles share one row equally; more keep their own width and wrap.
 const MAXIMUM_SINGLE_ROW_COUNT = 5;
+const GLYPH_WIDTH_EM = 0.6;
+
+/** Returns the font size, at most `maximumSize`, at which no word of `text` is wider than `width`. */
+function fitLongestWord(text, width, maximumSize) {
+  const length = Math.max(...text.split(' ').map(part => part.length));
+  return Math.min(maximumSize, width / (length * GLYPH_WIDTH_EM));
+}
 
 /**
  * Shows `word` (from the vocabulary or findEnglishWord) with its picture, IPA,
@@ -23,6 +30,7 @@ export function WordPanel({ word, style }) {
   const { uiScale, isCompact } = useLayout();
   const { speakClips } = useAudio();
   const [activeIndex, setActiveIndex] = useState(null);
+  const [textWidth, setTextWidth] = useState(Infinity);
   // The spaces and hyphens of a phrase get no tile.
   const graphemes = word.graphemes.filter(({ letters }) =>
     /[a-z]/.test(letters),
@@ -48,17 +56,24 @@ export function WordPanel({ word, style }) {
         {word.illustration && (
           <Illustration id={word.illustration} size={68 * scale} />
         )}
-        <View style={styles.texts}>
+        <View
+          style={styles.texts}
+          onLayout={event => setTextWidth(event.nativeEvent.layout.width)}
+        >
           <AppText
             fontFamily={FONTS.taughtLatinBold}
-            size={(word.english.length > LONG_WORD_LENGTH ? 22 : 32) * scale}
+            size={fitLongestWord(
+              word.english,
+              textWidth,
+              (word.english.length > LONG_WORD_LENGTH ? 22 : 32) * scale,
+            )}
           >
             {word.english}
           </AppText>
           <View style={styles.captions}>
             <AppText
               fontFamily={FONTS.taughtLatin}
-              size={19 * scale}
+              size={fitLongestWord(word.ipa, textWidth, 19 * scale)}
               color={COLORS.textSecondary}
             >
               {`/${word.ipa}/`}
@@ -101,7 +116,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  texts: { flex: 1, paddingLeft: 6 },
+  texts: { flex: 1, marginLeft: 6 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

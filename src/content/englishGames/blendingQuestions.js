@@ -32,7 +32,7 @@ const PROMPTS = {
   },
   blend: {
     prompt: {
-      zhHant: '滑過字母拼一拼，再餵小恐龍。',
+      zhHant: '拼一拼字母，再餵小恐龍。',
       en: 'Blend the sounds, then feed Dino the word.',
     },
     speech: '滑過啲字母拼一拼，再餵小恐龍。留意呢個音。',

@@ -14,7 +14,7 @@ const CONSONANTS = [...'bcdfghjlmnprstvwz'];
 const GAPS = {
   first: {
     prompt: { zhHant: '第一個字母是甚麼？', en: 'Which letter comes first?' },
-    speech: '第一個字母唔見咗，幫手放返上條橋度吖。',
+    speech: '第一個字母唔見咗，幫手放佢落條橋度吖。',
     getIndexes: () => [0],
   },
   middle: {
@@ -22,12 +22,12 @@ const GAPS = {
       zhHant: '中間的字母是甚麼？',
       en: 'Which letter goes in the middle?',
     },
-    speech: '中間個字母唔見咗，幫手放返上條橋度吖。',
+    speech: '中間個字母唔見咗，幫手放佢落條橋度吖。',
     getIndexes: () => [1],
   },
   last: {
     prompt: { zhHant: '最後的字母是甚麼？', en: 'Which letter comes last?' },
-    speech: '最尾個字母唔見咗，幫手放返上條橋度吖。',
+    speech: '最尾個字母唔見咗，幫手放佢落條橋度吖。',
     getIndexes: letters => [letters.length - 1],
   },
   all: {

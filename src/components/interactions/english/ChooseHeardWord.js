@@ -36,7 +36,7 @@ const HALO_WIDTH = 14;
 /** Minimal-pair listening: tap the picture of the word that is heard. The response is its word id. */
 export function ChooseHeardWord({ question, feedback, onAnswer }) {
   const { t } = useTranslation();
-  const { scale } = useStage();
+  const { scale, isRevealed } = useStage();
   const { speakClips } = useAudio();
   const { isIntroducing, namedId, skipIntroduction } =
     usePairIntroduction(question);
@@ -87,10 +87,10 @@ export function ChooseHeardWord({ question, feedback, onAnswer }) {
         <WordButton
           key={word.id}
           word={word}
-          text={`/${word.ipa}/`}
+          isIpaShown
           frame={createCenteredFrame(
             { x: centers[index].x, y: DETAILS_CENTER_Y },
-            116,
+            132,
             52,
           )}
         />
@@ -102,7 +102,7 @@ export function ChooseHeardWord({ question, feedback, onAnswer }) {
       {feedback.isCorrect && (
         <SparkleBurst center={getCenter(question.answer.value)} />
       )}
-      {isIntroducing && (
+      {isIntroducing && isRevealed && (
         <TapTarget
           testID="show-answers"
           label={t('player.showAnswers')}

@@ -2,17 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FONTS } from '../../../config/fonts';
-import { COLORS, TONES } from '../../../config/theme';
+import { TONES } from '../../../config/theme';
 import { WordDialog } from '../../phonics/WordDialog';
 import { AppText } from '../../shared/AppText';
+import { Illustration } from '../../shared/Illustration';
 import { RaisedButton } from '../../shared/RaisedButton';
 import { useStage } from '../../stage/StageContext';
 import { StageView } from '../../stage/StageView';
 
-const IPA_SYMBOL = '/ə/';
-
-/** A button on `frame` that opens the IPA and breakdown of `word`. It shows `text`, or else an IPA symbol. */
-export function WordButton({ word, frame, text = IPA_SYMBOL }) {
+/** A button on `frame` that opens the IPA and breakdown of `word`. It shows a magnifier, and the IPA if `isIpaShown`. */
+export function WordButton({ word, frame, isIpaShown = false }) {
   const { t } = useTranslation();
   const { scale } = useStage();
   const [isOpen, setIsOpen] = useState(false);
@@ -24,15 +23,16 @@ export function WordButton({ word, frame, text = IPA_SYMBOL }) {
         tone={TONES.violet}
         radius={18 * scale}
         style={styles.button}
+        faceStyle={styles.face}
         onPress={() => setIsOpen(true)}
       >
-        <AppText
-          fontFamily={FONTS.taughtLatinBold}
-          size={20 * scale}
-          color={COLORS.textPrimary}
-        >
-          {text}
-        </AppText>
+        <Illustration id="word_magnifier" size={36 * scale} />
+        {isIpaShown && (
+          <AppText
+            fontFamily={FONTS.taughtLatinBold}
+            size={19 * scale}
+          >{`/${word.ipa}/`}</AppText>
+        )}
       </RaisedButton>
       {isOpen && <WordDialog word={word} onClose={() => setIsOpen(false)} />}
     </StageView>
@@ -41,4 +41,5 @@ export function WordButton({ word, frame, text = IPA_SYMBOL }) {
 
 const styles = StyleSheet.create({
   button: { width: '100%', height: '100%' },
+  face: { flexDirection: 'row', gap: 4 },
 });

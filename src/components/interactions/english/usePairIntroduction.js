@@ -8,8 +8,8 @@ import { useAudio } from '../../../hooks/useAudio';
  */
 export function usePairIntroduction(question) {
   const { choices, scene, promptAudio, targetAudio } = question;
-  const { speakClips } = useAudio();
-  const [isIntroducing, setIsIntroducing] = useState(true);
+  const { hasClip, speakClips } = useAudio();
+  const [isIntroducing, setIsIntroducing] = useState(hasClip(targetAudio));
   const [namedId, setNamedId] = useState(null);
 
   const speakIntroduction = useLatestCallback(async () => {

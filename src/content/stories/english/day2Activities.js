@@ -31,7 +31,7 @@ export function createJigsawQuestion(page, pageIndex) {
       zhHant: '砌好故事裏的圖畫。',
       en: 'Put the story picture together.',
     },
-    promptAudio: createCantoneseClip('故事入面幅圖散咗，幫手砌返好佢吖。'),
+    promptAudio: createCantoneseClip('故事入面幅圖散咗，幫手砌好佢吖。'),
     scene: {
       illustration: page.illustration,
       text: page.text,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FONTS } from '../../../../config/fonts';
-import { COLORS, PALETTE, SHADOW } from '../../../../config/theme';
+import { COLORS, PALETTE, RADII, SHADOW } from '../../../../config/theme';
 import { findEnglishWord } from '../../../../content/phonics';
 import { splitTokens } from '../../../../content/stories/english/defineStory';
 import { WordDialog } from '../../../phonics/WordDialog';
@@ -33,17 +33,10 @@ export function SentenceStrip({ sentences, feedback }) {
   const wordStyle = {
     minWidth: MINIMUM_WORD_SIZE * scale,
     height: MINIMUM_WORD_SIZE * scale,
-    paddingHorizontal: (isCrowded ? 2 : 6) * scale,
+    paddingHorizontal: (isCrowded ? 2 : 8) * scale,
   };
   return (
-    <StageView
-      frame={FRAME}
-      style={[
-        styles.strip,
-        feedback.isCorrect && styles.correct,
-        reactionStyle,
-      ]}
-    >
+    <StageView frame={FRAME} style={[styles.strip, reactionStyle]}>
       {lines.map((tokens, lineIndex) => (
         <View key={lineIndex} style={styles.line}>
           {tokens.map((token, index) => (
@@ -51,12 +44,16 @@ export function SentenceStrip({ sentences, feedback }) {
               key={index}
               testID={`sentence-word-${lineIndex}-${index}`}
               label={token}
-              style={[styles.word, wordStyle]}
+              style={[
+                styles.word,
+                wordStyle,
+                feedback.isCorrect && styles.correct,
+              ]}
               onPress={() => setOpenWord(findEnglishWord(token))}
             >
               <AppText
                 fontFamily={FONTS.taughtLatinBold}
-                size={(isCrowded ? 20 : 28) * scale}
+                size={(isCrowded ? 20 : 26) * scale}
               >
                 {token}
               </AppText>
@@ -75,5 +72,12 @@ const styles = StyleSheet.create({
   strip: { ...SHADOW, borderRadius: 22, backgroundColor: COLORS.surface },
   correct: { backgroundColor: PALETTE.green200 },
   line: { flexDirection: 'row' },
-  word: { alignItems: 'center', justifyContent: 'center' },
+  word: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1.5,
+    borderRadius: RADII.chip,
+    borderColor: COLORS.surface,
+    backgroundColor: COLORS.primarySurface,
+  },
 });

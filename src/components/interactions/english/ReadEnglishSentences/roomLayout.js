@@ -9,7 +9,7 @@ const SHARED_PIECE_SIZE = 66;
 const ZONE_EXTENTS = {
   'on-bed': [6, 100, 90],
   'under-bed': [108, 200, 198],
-  'in-box': [70, 200, 170],
+  'in-box': [70, 200, 163],
   'on-log': [60, 200, 150],
   'on-mat': [90, 200, 186],
   'on-table': [6, 100, 96],

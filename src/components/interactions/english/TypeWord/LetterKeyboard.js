@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FONTS } from '../../../../config/fonts';
-import { TONES } from '../../../../config/theme';
+import { PALETTE, TONES } from '../../../../config/theme';
 import { getFrameCenter, layOutGrid } from '../../../../utils/frames';
 import { AppText } from '../../../shared/AppText';
 import { Illustration } from '../../../shared/Illustration';
@@ -45,7 +45,10 @@ export function LetterKeyboard({ guidedKeyName, onType, onDelete }) {
   const [isUpperCase, setIsUpperCase] = useState(false);
   const revealStyle = useRevealStyle();
   return (
-    <StageView frame={AREA} style={revealStyle}>
+    <StageView
+      frame={AREA}
+      style={[styles.keyboard, { borderRadius: 12 * scale }, revealStyle]}
+    >
       {LETTERS.map(letter => {
         const character = isUpperCase ? letter.toUpperCase() : letter;
         return (
@@ -93,5 +96,6 @@ export function LetterKeyboard({ guidedKeyName, onType, onDelete }) {
 }
 
 const styles = StyleSheet.create({
+  keyboard: { backgroundColor: PALETTE.blue200 },
   letter: { marginTop: -3 },
 });
