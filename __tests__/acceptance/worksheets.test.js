@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { recordSampleAttempts } from '../../dev/samples/reportSamples';
 import { createDocumentStandIns } from '../../dev/standIns/documentStandIns';
+import { findQuestion } from '../../src/content/catalog';
 import { getStrokeData } from '../../src/content/characters';
 import { getLetterStrokeData } from '../../src/content/letters';
 import { pressTestId } from '../support/actions';
+import { openReportCard } from '../support/reportCard';
 import { openWordList } from '../support/schoolWords';
 
 const countMatches = (html, text) => html.split(text).length - 1;
@@ -94,4 +97,28 @@ test('worksheet: a failure is shown, and the button can be pressed again', async
 
   expect(screen.getByTestId('worksheet-failed')).toBeVisible();
   expect(screen.getByTestId('print-english-worksheet')).toBeEnabled();
+});
+
+test.each([
+  ['chinese', '>maau1<'],
+  ['english', 'illustration/cat'],
+])(
+  'worksheet: the report card prints a missed %s word',
+  async (subject, expectedMarkup) => {
+    const services = await openReportCard({
+      sample: 'premium',
+      actions: recordSampleAttempts({
+        question: findQuestion(`school-words.${subject}.free/cat`),
+        at: Date.now(),
+      }),
+    });
+
+    expect(await printWorksheet(services, subject)).toContain(expectedMarkup);
+  },
+);
+
+test('worksheet: a report card with nothing to revise offers none', async () => {
+  await openReportCard({ sample: 'progress' });
+
+  expect(screen.queryByTestId('worksheets')).toBeNull();
 });

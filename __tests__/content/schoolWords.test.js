@@ -8,6 +8,7 @@ import { getClipKey } from '../../src/content/clips';
 import { getWordTier } from '../../src/content/flashcards';
 import { SCHOOL_WORD_ITEMS } from '../../src/content/schoolWords';
 import { getPracticeQuestionId } from '../../src/content/schoolWords/practiceItems';
+import { PICKER_TOPICS } from '../../src/content/schoolWords/topics';
 import { WORDS } from '../../src/content/vocabulary';
 import { findQuestionFaults } from '../support/findQuestionFaults';
 
@@ -49,4 +50,11 @@ test('no chapter lists a school word item', () => {
   expect(
     getContentItems().filter(item => SCHOOL_WORD_ITEMS.includes(item)),
   ).toEqual([]);
+});
+
+test('every word is under a topic of the picker', () => {
+  const pickerTopics = PICKER_TOPICS.flatMap(({ wordTopics }) => wordTopics);
+  const wordTopics = [...new Set(WORDS.map(({ topic }) => topic))];
+
+  expect(wordTopics.filter(topic => !pickerTopics.includes(topic))).toEqual([]);
 });

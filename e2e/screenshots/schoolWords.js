@@ -66,6 +66,14 @@ module.exports = [
   showWorksheets('', { sample: 'schoolWordsPremium' }),
   showWorksheets('-busy', { documents: 'pending' }, 'print-english-worksheet'),
   showWorksheets('-failed', { documents: 'failed' }, 'print-english-worksheet'),
+  {
+    name: 'school-words-worksheets-report',
+    query: createScreenQuery('ReportCard', {}, { sample: 'report' }),
+    prepare: async page => {
+      await passParentGate(page);
+      await scrollToTestId(page, 'worksheets');
+    },
+  },
   showPicker(''),
   showPicker('-no-results', page =>
     locateVisible(page, 'vocabulary-search').fill('恐龍'),

@@ -54,7 +54,7 @@ function groupTokens(tokens, maximumLength, isWord) {
   return groups;
 }
 
-/** Adjacent single characters are separate words only if each is known, so 手錶 stays whole. */
+/** Adjacent single characters are separate words only if each is known, so 手術 stays whole. */
 function joinUnknownCharacters(groups) {
   const segments = [];
   for (const group of groups) {
@@ -88,7 +88,7 @@ function splitChineseRun(run) {
   return isOneWord ? [run] : texts;
 }
 
-/** "Ice cream" and "school bag" are one word each; "star fish" is two, since both are known. */
+/** Between spaces, "ice cream" is one word, but "star fish" is two, since both are known. */
 function isEnglishCompound(tokens) {
   const word = findWordByEnglish(tokens.join(' '));
   return (
@@ -96,12 +96,23 @@ function isEnglishCompound(tokens) {
   );
 }
 
+function splitEnglishPhrase(phrase) {
+  return groupTokens(
+    phrase.split(' '),
+    LONGEST_ENGLISH_PHRASE,
+    isEnglishCompound,
+  ).map(tokens => tokens.join(' '));
+}
+
 function parseEnglish(text) {
-  return (text.match(PHRASE) ?? [])
+  const phrases = text.match(PHRASE) ?? [];
+  // In a punctuated list such as "pen, school bag", each phrase may be one word.
+  const isOneWord = phrase => phrases.length > 1 && findWordByEnglish(phrase);
+  return phrases
     .flatMap(phrase =>
-      groupTokens(phrase.split(' '), LONGEST_ENGLISH_PHRASE, isEnglishCompound),
+      isOneWord(phrase) ? phrase : splitEnglishPhrase(phrase),
     )
-    .map(tokens => createEntry(tokens.join(' '), 'english'));
+    .map(spelling => createEntry(spelling, 'english'));
 }
 
 function parseChinese(run) {

@@ -73,7 +73,7 @@ test.each([
   ['面 鐘', '面|鐘'],
   ['蘋果香蕉西瓜', '蘋果|香蕉|西瓜'],
   ['貓狗魚蘋果', '貓|狗|魚|蘋果'],
-  ['蘋果手錶香蕉', '蘋果|手錶?|香蕉'],
+  ['蘋果手術香蕉', '蘋果|手術?|香蕉'],
   ['河馬 火車頭 公共汽車', '河馬?|火車頭?|公共汽車?'],
   ['蘋果apple(貓)', '蘋果|apple|貓'],
   ['𨋢 ねこ', '𨋢?|ねこ?'],
@@ -144,7 +144,7 @@ describe('for any list of vocabulary words', () => {
 });
 
 test('no character of a Chinese run is lost', () => {
-  const arbitraryRun = fc.array(fc.constantFrom(...'蘋果香蕉手錶河馬恐龍山水'));
+  const arbitraryRun = fc.array(fc.constantFrom(...'蘋果香蕉手術河馬恐龍山水'));
   fc.assert(
     fc.property(arbitraryRun, characters => {
       const parsedText = describeEntries(characters.join(''));

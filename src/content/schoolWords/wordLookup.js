@@ -2,12 +2,12 @@ import once from 'lodash/once';
 import { WORDS } from '../vocabulary';
 import { standardizeChinese } from './characterVariants';
 
-/** `[pattern, replacement]` pairs that give the other grammatical number of a noun. */
+/** `[pattern, replacement]` pairs that give the other grammatical number of a noun, tried in order. */
 const NUMBER_INFLECTIONS = [
+  [/ves$/, 'f'],
   [/([^s])s$/, '$1'],
   [/(s|x|ch|sh|o)es$/, '$1'],
   [/ies$/, 'y'],
-  [/ves$/, 'f'],
   [/men$/, 'man'],
   [/^mice$/, 'mouse'],
   [/^tooth$/, 'teeth'],

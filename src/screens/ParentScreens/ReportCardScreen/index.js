@@ -18,6 +18,7 @@ import { LadderProgress } from './components/LadderProgress';
 import { ProfileSummary } from './components/ProfileSummary';
 import { ReportActions } from './components/ReportActions';
 import { RevisionCard } from './components/RevisionCard';
+import { RevisionWorksheets } from './components/RevisionWorksheets';
 import { ScoreChart } from './components/ScoreChart';
 
 const selectHasPlayed = state =>
@@ -40,6 +41,7 @@ export function ReportCardScreen({ navigation }) {
           <RevisionCard nickname={profile.nickname} />
           <ReportActions />
           <Confusions />
+          <RevisionWorksheets />
           <LadderProgress />
         </>
       ) : (
