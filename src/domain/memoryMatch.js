@@ -54,9 +54,12 @@ export function closeMismatch(board) {
   return board.openCards.length === 2 ? { ...board, openCards: [] } : board;
 }
 
-/** Returns the frames of `count` cards in `area`, in the grid that makes them largest. */
+/** Returns the frames of `count` cards in `area`, as large as they fit with no card alone in its row. */
 export function layOutCards(area, count) {
-  const grids = range(2, MAXIMUM_COLUMN_COUNT + 1).map(columnCount => {
+  const columnCounts = range(2, MAXIMUM_COLUMN_COUNT + 1).filter(
+    columnCount => count % columnCount !== 1,
+  );
+  const grids = columnCounts.map(columnCount => {
     const grid = { area, count, columnCount, gap: CARD_GAP };
     const [cell] = layOutGrid(grid);
     const width = Math.min(cell.width, cell.height, MAXIMUM_CARD_WIDTH);

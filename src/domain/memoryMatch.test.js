@@ -81,3 +81,8 @@ test.each(range(2, 9))(
     expect(Math.min(width, height)).toBeGreaterThanOrEqual(64);
   },
 );
+
+test('no card is alone in its row on a tall phone', () => {
+  const frames = layOutCards({ x: 0, y: 0, width: 366, height: 746 }, 16);
+  expect(Object.values(countBy(frames, 'y'))).not.toContain(1);
+});
