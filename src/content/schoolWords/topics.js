@@ -21,7 +21,7 @@ export const PICKER_TOPICS = [
   ['節日', 'Festivals', ['festivals']],
   ['香港', 'Hong Kong', ['landmarks']],
   ['回收', 'Recycling', ['recycling']],
-  ['其他', 'More', ['compounds', 'phonics']],
+  ['其他', 'More', ['compounds', 'phonics', 'pairWords']],
 ].map(([zhHant, en, wordTopics]) => ({
   id: wordTopics?.[0] ?? 'all',
   title: { zhHant, en },
