@@ -1,7 +1,8 @@
-// Usage: npm run screenshots -- [NAME_SUBSTRING] [--size 320x568] [--language en|zhHant]
+// Usage: npm run screenshots -- [NAME_SUBSTRING] [--size 320x568] [--language en|zhHant] [--workers 2]
 // Each file of e2e/screenshots exports an array of `{ name, query, prepare(page) }`.
 const path = require('node:path');
 const { parseArgs } = require('node:util');
+const createLimit = require('p-limit');
 const { OUTPUT_DIRECTORY } = require('../scripts/shared/paths');
 const {
   closeBrowser,
@@ -9,6 +10,7 @@ const {
   getPageErrors,
   openApp,
 } = require('./support/browser');
+const { auditLayout } = require('./support/layoutAudit');
 const { loadDefinitions } = require('./support/definitions');
 const { writeOverviewSheets } = require('./support/overviewSheets');
 const { startPreview } = require('./support/preview');
@@ -30,7 +32,11 @@ async function waitUntilRendered(page) {
 async function takeScreenshot({ name, query, prepare }, size, language) {
   const [width, height] = size.split('x').map(Number);
   const page = await openApp({
-    query: { language, ...Object.fromEntries(new URLSearchParams(query)) },
+    query: {
+      build: 'production',
+      language,
+      ...Object.fromEntries(new URLSearchParams(query)),
+    },
     viewport: { width, height },
     deviceScaleFactor: width < 600 ? 2 : 1,
   });
@@ -44,10 +50,13 @@ async function takeScreenshot({ name, query, prepare }, size, language) {
   }
   const imagePath = path.join(SCREENSHOTS_DIRECTORY, `${label}.png`);
   await page.screenshot({ path: imagePath });
+  const findings = await auditLayout(page, imagePath);
   await page.close();
-  new Set([...getPageErrors(page), ...getConsoleErrors(page)]).forEach(
-    message => console.warn(`${label}: ${message.slice(0, 400)}`),
-  );
+  new Set([
+    ...findings,
+    ...getPageErrors(page),
+    ...getConsoleErrors(page),
+  ]).forEach(message => console.warn(`${label}: ${message.slice(0, 400)}`));
   return imagePath;
 }
 
@@ -57,18 +66,21 @@ async function takeScreenshots() {
     options: {
       size: { type: 'string', multiple: true, default: SIZES },
       language: { type: 'string', multiple: true, default: LANGUAGES },
+      workers: { type: 'string', default: '2' },
     },
   });
   const [nameFilter] = positionals;
   const screenshots = loadDefinitions('screenshots', nameFilter);
+  const limitConcurrency = createLimit(Number(values.workers));
   const stopPreview = await startPreview();
 
   for (const size of values.size) {
     for (const language of values.language) {
-      const imagePaths = [];
-      for (const screenshot of screenshots) {
-        imagePaths.push(await takeScreenshot(screenshot, size, language));
-      }
+      const imagePaths = await Promise.all(
+        screenshots.map(screenshot =>
+          limitConcurrency(() => takeScreenshot(screenshot, size, language)),
+        ),
+      );
       const sheetName = `${nameFilter ?? 'all'}_${size}_${language}`;
       const sheetPaths = await writeOverviewSheets(
         imagePaths,

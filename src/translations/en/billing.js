@@ -1,5 +1,5 @@
 export const billing = {
-  subtitle: 'One plan for all your children',
+  subtitle: 'For all your children',
   stores: { appStore: 'the App Store', playStore: 'Google Play' },
   status: {
     subscribed: 'You are subscribed. Everything is unlocked. Thank you!',
