@@ -83,7 +83,7 @@ test('stickers: an empty album shows and says how to earn one', async () => {
 
   await pressTestId('stickers-button');
 
-  expect(screen.getByText('Finish any game to earn a sticker!')).toBeVisible();
+  expect(screen.getByText('Finish a round to earn a sticker!')).toBeVisible();
   expect(services.spokenKeys.at(-1)).toBe(getClipKey(STICKER_SPEECH.howToEarn));
 });
 

@@ -4,11 +4,12 @@ import { STICKER_IDS_BY_SCENE } from './stickerIds';
 
 /** Returns the sticker of the word `id`. Its `audio` names it in Cantonese, then in English. */
 export function getSticker(id) {
-  const { label, spokenAudio, englishAudio } = getWord(id);
+  const { label, illustration, spokenAudio, englishAudio } = getWord(id);
   return {
     id,
     label,
     illustration: `sticker_${id}`,
+    borderlessIllustration: illustration,
     audio: [spokenAudio, englishAudio],
   };
 }
@@ -33,7 +34,7 @@ export const STICKER_SCENES = [
 export const STICKER_SPEECH = {
   earned: createCantoneseClip('送張貼紙俾你！'),
   album: createCantoneseClip('呢本係你嘅貼紙簿。揀一幅圖畫啦！'),
-  howToEarn: createCantoneseClip('玩完一個遊戲，就有一張貼紙㗎喇！'),
+  howToEarn: createCantoneseClip('玩完一關，就有一張貼紙㗎喇！'),
   howToPlace: createCantoneseClip('將貼紙拉上去，鍾意貼邊度都得！'),
   sceneFull: createCantoneseClip('呢幅圖畫貼滿咗喇。攞返一張落嚟先啦。'),
 };

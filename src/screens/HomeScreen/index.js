@@ -18,12 +18,14 @@ import { useDoneStepCount } from './hooks/useDoneStepCount';
 
 const HEADER_HEIGHT = 69;
 const SHORTCUT_SIZE = 72;
+/** Where the harbour ends in the backdrop, as a fraction of its height. */
+const HARBOUR_BOTTOM_RATIO = 0.36;
 const CARD_HEIGHT_RATIO = 0.44;
 
 export function HomeScreen({ navigation }) {
   const profile = useSelector(selectActiveProfile);
   const doneStepCount = useDoneStepCount();
-  const { width, safeHeight, insets, uiScale, isCompact } = useLayout();
+  const { width, height, safeHeight, insets, uiScale, isCompact } = useLayout();
   const gap = isCompact ? 6 : 10;
   const contentWidth = Math.min(
     width - 2 * SCREEN_MARGIN,
@@ -42,6 +44,13 @@ export function HomeScreen({ navigation }) {
     availableHeight - 3 * cardHeight,
     contentWidth / 2,
   );
+  // The backdrop extends above the screen, so that the cards do not hide the harbour.
+  const cardsTop =
+    insets.top + HEADER_HEIGHT * uiScale + greetingHeight + 3 * gap;
+  const backdropTop = Math.min(
+    0,
+    (cardsTop - HARBOUR_BOTTOM_RATIO * height) / (1 - HARBOUR_BOTTOM_RATIO),
+  );
   const padding = {
     paddingTop: insets.top + gap,
     paddingBottom: insets.bottom + gap,
@@ -49,9 +58,11 @@ export function HomeScreen({ navigation }) {
 
   return (
     <View testID="home" style={styles.screen}>
-      <Backdrop id="backdrop_home" />
+      <View style={[StyleSheet.absoluteFill, { top: backdropTop }]}>
+        <Backdrop id="backdrop_home" />
+      </View>
       <View style={[styles.content, padding, { width: contentWidth }]}>
-        <HomeHeader profile={profile} />
+        <HomeHeader profile={profile} width={contentWidth} />
         <Greeting
           nickname={profile.nickname}
           hasInvitation={doneStepCount < PLAN_SLOTS.length}

@@ -5,5 +5,5 @@ export const stickers = {
   placed: '{{name}}, in the picture',
   unearned: 'A sticker still to earn',
   emptyTitle: 'No stickers yet',
-  howToEarn: 'Finish any game to earn a sticker!',
+  howToEarn: 'Finish a round to earn a sticker!',
 };

@@ -5,5 +5,5 @@ export const stickers = {
   placed: '{{name}}，已貼在圖畫上',
   unearned: '還未得到的貼紙',
   emptyTitle: '還未有貼紙',
-  howToEarn: '每玩完一個遊戲，\n就有一張貼紙！',
+  howToEarn: '每玩完一關，\n就有一張貼紙！',
 };

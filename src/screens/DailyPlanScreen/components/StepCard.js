@@ -57,14 +57,6 @@ export function StepCard({ step, isNext, height }) {
           <Illustration id="icon_play" size={40 * scale} />
         </View>
       )}
-      {step.isDone && (
-        <Illustration
-          id="icon_footprint"
-          tintColor={PALETTE.green700}
-          size={56 * scale}
-          style={styles.stamp}
-        />
-      )}
     </RaisedButton>
   );
 }
@@ -80,5 +72,4 @@ const styles = StyleSheet.create({
     borderColor: TONES.action.edge,
     backgroundColor: TONES.action.face,
   },
-  stamp: { marginRight: 6, transform: [{ rotate: '14deg' }] },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,27 +13,53 @@ import { COLORS, RADII, SHADOW, TOUCH_TARGETS } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import { selectHasWriteFailed } from '../../../state/selectors/appSelectors';
 
-export function HomeHeader({ profile }) {
+const NICKNAME_FONT_SIZE = 19;
+const LATIN_WIDTH_RATIO = 0.55;
+/** The avatar, the star total, the parent button and their gaps, on a phone. */
+const FIXED_WIDTH = 240;
+
+function estimateNicknameWidth(nickname) {
+  const getWidthRatio = character =>
+    /[ -~]/.test(character) ? LATIN_WIDTH_RATIO : 1;
+  return NICKNAME_FONT_SIZE * sumBy(Array.from(nickname), getWidthRatio);
+}
+
+/** A nickname too long for `width` is left to Dino's greeting, which wraps it. */
+export function HomeHeader({ profile, width }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { uiScale } = useLayout();
   const hasWriteFailed = useSelector(selectHasWriteFailed);
   const size = TOUCH_TARGETS.child * uiScale;
+  const className = t(`classes.${profile.classLevel}`);
+  const isNicknameShown =
+    FIXED_WIDTH + estimateNicknameWidth(profile.nickname) <= width / uiScale;
   return (
     <View style={styles.header}>
-      <View accessible testID="current-profile" style={styles.profile}>
+      <View
+        accessible
+        testID="current-profile"
+        aria-label={`${profile.nickname}, ${className}`}
+        style={styles.profile}
+      >
         <Illustration id={profile.avatarId} size={size - 12} />
         <View style={styles.names}>
-          <AppText isBold size={19 * uiScale} numberOfLines={1}>
-            {profile.nickname}
-          </AppText>
+          {isNicknameShown && (
+            <AppText
+              isBold
+              size={NICKNAME_FONT_SIZE * uiScale}
+              numberOfLines={1}
+            >
+              {profile.nickname}
+            </AppText>
+          )}
           <AppText
             isBold
             size={15 * uiScale}
             color={COLORS.colorPrimary}
             numberOfLines={1}
           >
-            {t(`classes.${profile.classLevel}`)}
+            {className}
           </AppText>
         </View>
       </View>
@@ -59,7 +86,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     padding: 6,
-    paddingRight: 16,
+    paddingRight: 12,
     borderRadius: RADII.pill,
     backgroundColor: COLORS.surface,
   },

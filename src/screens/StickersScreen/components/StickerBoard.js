@@ -2,13 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ChildScreenLayout } from '../../../components/shared/ChildScreenLayout';
-import { Gradient } from '../../../components/shared/Gradient';
 import { Illustration } from '../../../components/shared/Illustration';
 import { DraggablePiece } from '../../../components/stage/DraggablePiece';
 import { GuideHand } from '../../../components/stage/GuideHand';
 import { Stage } from '../../../components/stage/Stage';
 import { STAGE_WIDTH } from '../../../config/constants';
-import { GRADIENTS } from '../../../config/theme';
 import { STICKER_SPEECH, getSticker } from '../../../content/stickers';
 import {
   countSpareCopies,
@@ -65,9 +63,7 @@ export function StickerBoard({ scene }) {
   return (
     <ChildScreenLayout
       testID="sticker-board"
-      background={
-        <Gradient colors={GRADIENTS.warm} style={StyleSheet.absoluteFill} />
-      }
+      backdrop="backdrop_art_room"
       {...headerProps}
     >
       <View style={styles.area}>

@@ -63,8 +63,8 @@ function StickerSlot({ sticker, frame, board }) {
       onPress={pressSlot}
     >
       <Illustration
-        id={sticker.illustration}
-        size="86%"
+        id={sticker.borderlessIllustration}
+        size="80%"
         tintColor={isEarned ? undefined : PALETTE.violet500}
         style={styles.faded}
       />
