@@ -22,6 +22,7 @@ const {
 const { OUTPUT_DIRECTORY } = require('./shared/paths');
 
 const CONTACT_SHEET_PATH = path.join(OUTPUT_DIRECTORY, 'contact-sheet.png');
+const MAXIMUM_SHEET_COUNT = 120;
 
 function getOutputPath(artwork) {
   return path.join(ILLUSTRATIONS_DIRECTORY, getImagePath(artwork));
@@ -58,7 +59,10 @@ async function buildIllustrations() {
 
   console.log(`Rendered ${changedArtworks.length} of ${artworks.length}`);
   if (changedArtworks.length > 0) {
-    await writeContactSheet(changedArtworks, CONTACT_SHEET_PATH);
+    await writeContactSheet(
+      changedArtworks.slice(0, MAXIMUM_SHEET_COUNT),
+      CONTACT_SHEET_PATH,
+    );
     console.log(`Contact sheet: ${CONTACT_SHEET_PATH}`);
   }
 }
