@@ -61,6 +61,11 @@ export function formatQuantity(value) {
   return value === 2 ? '兩' : getNumberWord(value).chinese;
 }
 
+/** Converts the pair `[zhHant, en]` to content text. */
+export function createText([zhHant, en]) {
+  return { zhHant, en };
+}
+
 /** Returns a learning item for a skill. The report card shows `name` and `homeTip`. */
 export function defineSkill({ id, name, homeTip }) {
   return { type: 'skill', id, name, homeTip };

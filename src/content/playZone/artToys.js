@@ -1,36 +1,14 @@
 import { ROUTES } from '../../config/routeNames';
 import { createCantoneseClip } from '../clips';
+import { defineToy } from './defineToy';
 
-function defineArtToy({ id, title, titleReadings, routeName, order, speech }) {
-  return {
-    id,
-    title,
-    titleAudio: createCantoneseClip(title.zhHant, titleReadings),
-    illustration: `tile_${id.replace('-', '_')}`,
-    backdrop: 'backdrop_art_room',
-    routeName,
-    speech,
-    items: [
-      {
-        id,
-        gameId: id,
-        chapter: 2,
-        kind: 'play',
-        level: 'all',
-        subject: 'play',
-        tier: 'free',
-        order,
-        title,
-        routeName,
-      },
-    ],
-  };
-}
+const BACKDROP = 'backdrop_art_room';
 
-export const DRAWING_TOY = defineArtToy({
+export const DRAWING_TOY = defineToy({
   id: 'draw-canvas',
   title: { zhHant: '畫畫', en: 'Drawing' },
   titleReadings: { 畫畫: 'waak6 waa2' },
+  backdrop: BACKDROP,
   routeName: ROUTES.drawingGallery,
   order: 1,
   speech: {
@@ -61,9 +39,10 @@ export const DRAWING_TOY = defineArtToy({
   },
 });
 
-export const COLOURING_TOY = defineArtToy({
+export const COLOURING_TOY = defineToy({
   id: 'fill-regions',
   title: { zhHant: '填色', en: 'Colouring' },
+  backdrop: BACKDROP,
   routeName: ROUTES.colouringPages,
   order: 2,
   speech: {
@@ -73,9 +52,10 @@ export const COLOURING_TOY = defineArtToy({
   },
 });
 
-export const JIGSAW_TOY = defineArtToy({
+export const JIGSAW_TOY = defineToy({
   id: 'assemble-jigsaw',
   title: { zhHant: '砌圖', en: 'Jigsaw' },
+  backdrop: BACKDROP,
   routeName: ROUTES.jigsawPictures,
   order: 3,
   speech: {

@@ -1,8 +1,11 @@
 import { sampleItems } from '../../utils/random';
 import { createCantoneseClip } from '../clips';
-import { createWordChoices, createWordItem } from '../questionParts';
+import {
+  createText,
+  createWordChoices,
+  createWordItem,
+} from '../questionParts';
 import { getWord } from '../vocabulary';
-import { createText } from './defineLadder';
 
 export const CHOICE_COUNT = 3;
 

@@ -1,14 +1,9 @@
 import { createCantoneseClip } from '../clips';
 import { defineQuestionSet } from '../defineQuestionSet';
-import { defineSkill } from '../questionParts';
+import { createText, defineSkill } from '../questionParts';
 import { getNumberWord } from '../vocabulary';
 
 const ROUND_LENGTH = 5;
-
-/** Converts the pair `[zhHant, en]` to content text. */
-export function createText([zhHant, en]) {
-  return { zhHant, en };
-}
 
 function defineLevel({ subject, backdrop, ladderLevel, definition }) {
   const { illustration, homeTip, readings, createQuestions } = definition;

@@ -7,7 +7,7 @@ import {
   defineSkill,
   formatQuantity,
 } from '../../questionParts';
-import { drawDistinctQuestions } from './drawDistinctQuestions';
+import { drawDistinctQuestions } from '../drawDistinctQuestions';
 import {
   COOL_WORD_IDS,
   HOME_HAZARDS,

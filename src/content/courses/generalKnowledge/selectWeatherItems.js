@@ -3,7 +3,7 @@ import { sampleItems, shuffleItems } from '../../../utils/random';
 import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { formatQuantity } from '../../questionParts';
-import { drawDistinctQuestions } from './drawDistinctQuestions';
+import { drawDistinctQuestions } from '../drawDistinctQuestions';
 import { OUTINGS_BY_CLASS, createItemChoice } from './outings';
 
 const QUESTION_COUNT_BY_CLASS = { N: 8, K1: 10, K2: 12, K3: 10 };

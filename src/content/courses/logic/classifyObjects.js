@@ -4,6 +4,7 @@ import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { createWordChoice, defineSkill } from '../../questionParts';
 import { getWord } from '../../vocabulary';
+import { drawDistinctQuestions } from '../drawDistinctQuestions';
 import {
   HABITAT_BINS,
   KIND_BINS,
@@ -98,17 +99,14 @@ function createSizeQuestions({ stage, random }) {
 
 /** Draws distinct questions of `objectCount` objects, at most two to a bin. */
 function drawQuestions({ pickBins, objectCount, random, ...fields }) {
-  const questionsByKey = new Map();
-  while (questionsByKey.size < QUESTIONS_PER_STAGE) {
+  return drawDistinctQuestions(QUESTIONS_PER_STAGE, () => {
     const bins = pickBins();
     const candidates = bins.flatMap(bin =>
       sampleItems(bin.wordIds, 2, random).map(wordId => ({ wordId, bin })),
     );
     const entries = sampleItems(candidates, objectCount, random);
-    const question = createSortingQuestion({ entries, bins, ...fields });
-    questionsByKey.set(question.key, question);
-  }
-  return [...questionsByKey.values()];
+    return createSortingQuestion({ entries, bins, ...fields });
+  });
 }
 
 function createKindQuestions({ stage, random }) {

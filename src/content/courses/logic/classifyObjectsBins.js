@@ -1,4 +1,5 @@
 import { createCantoneseClip } from '../../clips';
+import { createText } from '../../questionParts';
 
 const SMALL_SCALE = 0.55;
 
@@ -10,7 +11,7 @@ const SMALL_SCALE = 0.55;
 function defineBin({ id, label, spoken, wordIds, scale = 1, ...pictures }) {
   return {
     id,
-    label: { zhHant: label[0], en: label[1] },
+    label: createText(label),
     audio: createCantoneseClip(spoken),
     illustration: 'storage_crate',
     wordIds,

@@ -11,6 +11,7 @@ import { pickItem, sampleItems } from '../../../utils/random';
 import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { createWordChoice, defineSkill } from '../../questionParts';
+import { drawDistinctQuestions } from '../drawDistinctQuestions';
 
 const QUESTIONS_PER_STAGE = 10;
 const RECIPIENT_IDS = [
@@ -170,44 +171,39 @@ function tryCreatePuzzle(settings) {
     : { board, solutions, program };
 }
 
+function getBoardKey({ start, goal, obstacles }) {
+  return [start, goal, ...[...obstacles].sort()].join('-');
+}
+
 function createQuestions({ classLevel, stage, random }) {
   const { task, stages, ...classSettings } = COURSES[classLevel];
   const settings = { ...classSettings, ...stages[stage - 1], random };
-  const puzzlesByKey = new Map();
-  while (puzzlesByKey.size < QUESTIONS_PER_STAGE) {
+  const puzzles = drawDistinctQuestions(QUESTIONS_PER_STAGE, () => {
     const puzzle = tryCreatePuzzle(settings);
-    if (puzzle) {
-      const { start, goal, obstacles } = puzzle.board;
-      puzzlesByKey.set(
-        [start, goal, ...[...obstacles].sort()].join('-'),
-        puzzle,
-      );
-    }
-  }
-  return [...puzzlesByKey].map(
-    ([key, { board, solutions, program }], index) => {
-      const [[direction]] = solutions;
-      return {
-        key,
-        ...TASKS[task],
-        scene: {
-          board,
-          program,
-          length: settings.length,
-          recipient: createWordChoice(RECIPIENT_IDS[index]),
-        },
-        choices: ARROWS.filter(
-          ({ id }) =>
-            task !== 'direct' || [direction, OPPOSITES[direction]].includes(id),
-        ),
-        // Each arrow keeps its position, like the keys of a direction pad.
-        hasFixedChoiceOrder: true,
-        answer: { rule: 'oneOf', value: solutions },
-        successAudio: createCantoneseClip('禮物送到喇！'),
-        celebrationMs: 1800,
-      };
-    },
-  );
+    return puzzle && { ...puzzle, key: getBoardKey(puzzle.board) };
+  });
+  return puzzles.map(({ key, board, solutions, program }, index) => {
+    const [[direction]] = solutions;
+    return {
+      key,
+      ...TASKS[task],
+      scene: {
+        board,
+        program,
+        length: settings.length,
+        recipient: createWordChoice(RECIPIENT_IDS[index]),
+      },
+      choices: ARROWS.filter(
+        ({ id }) =>
+          task !== 'direct' || [direction, OPPOSITES[direction]].includes(id),
+      ),
+      // Each arrow keeps its position, like the keys of a direction pad.
+      hasFixedChoiceOrder: true,
+      answer: { rule: 'oneOf', value: solutions },
+      successAudio: createCantoneseClip('禮物送到喇！'),
+      celebrationMs: 1800,
+    };
+  });
 }
 
 export const SEQUENCE_COMMANDS_GAME = defineGame({

@@ -4,6 +4,7 @@ import { pickItem, sampleItems } from '../../../utils/random';
 import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { createWordChoice, defineSkill } from '../../questionParts';
+import { drawDistinctQuestions } from '../drawDistinctQuestions';
 import { tryCreateRoads } from './traceMazeRoads';
 
 const QUESTIONS_PER_STAGE = 10;
@@ -111,15 +112,15 @@ function createQuestions({ classLevel, stage, random }) {
   const { task, size, stages, ...classSettings } = COURSES[classLevel];
   const grid = { columnCount: size, rowCount: size };
   const settings = { ...classSettings, ...stages[stage - 1], grid, random };
-  const questionsByKey = new Map();
-  while (questionsByKey.size < QUESTIONS_PER_STAGE) {
+  return drawDistinctQuestions(QUESTIONS_PER_STAGE, () => {
     const layout = tryCreateRoads(settings);
-    if (layout) {
-      const question = createMazeQuestion({ ...settings, layout });
-      questionsByKey.set(question.key, { ...question, ...TASKS[task] });
-    }
-  }
-  return [...questionsByKey.values()];
+    return (
+      layout && {
+        ...createMazeQuestion({ ...settings, layout }),
+        ...TASKS[task],
+      }
+    );
+  });
 }
 
 export const TRACE_MAZE_GAME = defineGame({

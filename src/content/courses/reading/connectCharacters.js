@@ -7,6 +7,7 @@ import {
   defineSkill,
 } from '../../questionParts';
 import { getWord } from '../../vocabulary';
+import { drawDistinctQuestions } from '../drawDistinctQuestions';
 import {
   MEASURE_WORDS_BY_STAGE,
   PICTOGRAPHS_BY_STAGE,
@@ -128,9 +129,8 @@ function createQuestions({ classLevel, stage, random }) {
     promptAudio,
   } = COURSES[classLevel];
   const entries = entriesByStage[stage - 1];
-  const questionsByKey = new Map();
-  while (questionsByKey.size < questionCount) {
-    const firstEntry = entries[questionsByKey.size % entries.length];
+  return drawDistinctQuestions(questionCount, (index, drawnKeys) => {
+    const firstEntry = entries[index % entries.length];
     const otherEntries = entries.filter(entry => entry !== firstEntry);
     const pairs = [
       firstEntry,
@@ -141,29 +141,29 @@ function createQuestions({ classLevel, stage, random }) {
       .sort()
       .join('.');
     const shuffledPairs = shuffleItems(pairs, random);
-    if (!questionsByKey.has(key)) {
-      questionsByKey.set(key, {
-        key,
-        prompt,
-        promptAudio,
-        choices: pairs.map(({ choice }) => choice),
-        scene: {
-          targets: shuffledPairs.map(({ target }) => target),
-          hasMagicProps: true,
-        },
-        answer: {
-          rule: 'equals',
-          value: Object.fromEntries(
-            pairs.map(({ choice, target }) => [choice.id, target.id]),
-          ),
-        },
-        successAudio: shuffledPairs.map(({ audio }) => audio),
-        celebrationMs: 3000,
-        learningItem: pairs[0].learningItem,
-      });
+    if (drawnKeys.includes(key)) {
+      return null;
     }
-  }
-  return [...questionsByKey.values()];
+    return {
+      key,
+      prompt,
+      promptAudio,
+      choices: pairs.map(({ choice }) => choice),
+      scene: {
+        targets: shuffledPairs.map(({ target }) => target),
+        hasMagicProps: true,
+      },
+      answer: {
+        rule: 'equals',
+        value: Object.fromEntries(
+          pairs.map(({ choice, target }) => [choice.id, target.id]),
+        ),
+      },
+      successAudio: shuffledPairs.map(({ audio }) => audio),
+      celebrationMs: 3000,
+      learningItem: pairs[0].learningItem,
+    };
+  });
 }
 
 export const CONNECT_CHARACTERS_GAME = defineGame({
