@@ -70,10 +70,10 @@ test.each([
 );
 
 test('every spelling fits the bridge and its tray', () => {
-  const fits = ({ scene, choices }) =>
+  const fitsBridge = ({ scene, choices }) =>
     getWord(scene.wordId).english.length <= 5 && choices.length <= 8;
 
-  expect(listFailingIds(listQuestions('spell-words'), fits)).toEqual([]);
+  expect(listFailingIds(listQuestions('spell-words'), fitsBridge)).toEqual([]);
 });
 
 describe('Sound Slide', () => {

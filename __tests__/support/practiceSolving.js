@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import { getQuestions } from '../../src/content/catalog';
 import { isCorrectResponse } from '../../src/domain/answers';
 
-/* Helpers that solve ladder questions from what is drawn and said, never from `answer`. */
+/* Functions that solve ladder questions from what is drawn and said, never from `answer`. */
 
 /** Lists everything in `drawing` except groups and panels, in drawing order. */
 export function listLeaves(drawing) {

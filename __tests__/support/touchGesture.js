@@ -8,12 +8,12 @@ import { advanceTime } from './renderApp';
 
 /** Moves a finger through `points`, each `{ x, y }` in the view of the pan gesture `gestureTestId`. */
 export async function touchGesture(gestureTestId, points) {
-  const withState = state => point => ({ ...point, state });
+  const createEventMapper = state => point => ({ ...point, state });
   act(() =>
     fireGestureHandler(getByGestureTestId(gestureTestId), [
-      withState(State.BEGAN)(points[0]),
-      ...points.map(withState(State.ACTIVE)),
-      withState(State.END)(points.at(-1)),
+      createEventMapper(State.BEGAN)(points[0]),
+      ...points.map(createEventMapper(State.ACTIVE)),
+      createEventMapper(State.END)(points.at(-1)),
     ]),
   );
   await advanceTime(50);

@@ -24,7 +24,7 @@ async function slowDownCpu(page) {
  */
 function watchNextFrame({ eventName, selector }) {
   window.frameDelay = new Promise(resolve => {
-    const listen = event => {
+    const handleEvent = event => {
       const observer = new MutationObserver(() => {
         if (!selector || document.querySelector(selector)) {
           observer.disconnect();
@@ -43,7 +43,10 @@ function watchNextFrame({ eventName, selector }) {
         attributes: true,
       });
     };
-    window.addEventListener(eventName, listen, { capture: true, once: true });
+    window.addEventListener(eventName, handleEvent, {
+      capture: true,
+      once: true,
+    });
   });
 }
 

@@ -5,10 +5,8 @@ export const COLORS = {
   scrim: 'rgba(74, 47, 43, 0.55)',
   transparent: 'transparent',
   danger: '#B3261E',
-  dangerSurface: '#FDECEA',
   primarySurface: '#EFEEFC',
   lawn: '#B4E6B0',
-  lawnDark: '#9FDDA4',
   path: '#FFE9C4',
   pathEdge: '#EBC88F',
 };
@@ -58,7 +56,6 @@ export const TILE_COLORS = [
 ];
 
 export const FONT_SIZES = {
-  display: 44,
   prompt: 32,
   title: 26,
   label: 20,

@@ -14,6 +14,11 @@ export function createWordChoice(wordId) {
   };
 }
 
+/** Returns a picture choice that says the word in English. */
+export function createEnglishChoice(wordId) {
+  return { ...createWordChoice(wordId), audio: getWord(wordId).englishAudio };
+}
+
 /** Returns the choice for `answerId` and `choiceCount - 1` others from `candidateIds`. */
 export function createWordChoices({
   answerId,

@@ -17,7 +17,7 @@ const ITEMS = [
 const createResults = ids =>
   Object.fromEntries(ids.map(id => [id, { stars: 2 }]));
 
-const summarize = (chapter, completedIds) =>
+const summarizeResults = (chapter, completedIds) =>
   summarizeChapter({
     items: ITEMS,
     results: createResults(completedIds),
@@ -27,18 +27,18 @@ const summarize = (chapter, completedIds) =>
 
 describe('chapter completion', () => {
   test('counts the child’s own class and the content for all classes', () => {
-    expect(summarize(1, ['k1-a', 'k2-a'])).toMatchObject({
+    expect(summarizeResults(1, ['k1-a', 'k2-a'])).toMatchObject({
       completedCount: 1,
       itemCount: 3,
     });
   });
 
   test('leaves out the play zone', () => {
-    expect(summarize(2, []).itemCount).toBe(1);
+    expect(summarizeResults(2, []).itemCount).toBe(1);
   });
 
   test('ignores results that are not catalog items', () => {
-    expect(summarize(2, ['trace-characters.山']).completedCount).toBe(0);
+    expect(summarizeResults(2, ['trace-characters.山']).completedCount).toBe(0);
   });
 
   test.each([

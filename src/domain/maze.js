@@ -6,7 +6,7 @@ import {
 
 /* A maze is a grid with `roads`, the pairs of adjacent cells that have no wall between them. */
 
-export function listConnectedCells({ roads }, cell) {
+function listConnectedCells({ roads }, cell) {
   return roads
     .filter(road => road.includes(cell))
     .map(([first, second]) => (first === cell ? second : first));

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { getContentIdOfQuestion } from '../content/defineQuestionSet';
 import { pickItem } from '../utils/random';
 
-export const REVIEW_SET_LENGTH = 10;
+const REVIEW_SET_LENGTH = 10;
 
 export function isMastered({ state }) {
   return state === 'mastered';

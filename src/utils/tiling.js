@@ -30,7 +30,7 @@ export function turnPolygon(points, turn) {
 }
 
 /** Even-odd ray casting. */
-export function containsPoint(points, [x, y]) {
+function containsPoint(points, [x, y]) {
   const crossings = points.filter(([x1, y1], index) => {
     const [x2, y2] = points[(index + 1) % points.length];
     return y1 > y !== y2 > y && x < x1 + ((y - y1) * (x2 - x1)) / (y2 - y1);

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
+import { useFocusedCallback } from '../../hooks/useFocusedCallback';
 import { useLocalizedText } from '../../hooks/useLocalizedText';
 import { ToyMenu } from '../art/ToyMenu';
 import { PictureTile } from '../shared/PictureTile';
@@ -14,12 +15,9 @@ export function OptionMenu({ toy, settings, children }) {
   const { getText } = useLocalizedText();
   useSpeechOnFocus(toy.speech.menu);
 
-  const openOption = optionId => {
-    // A repeated tap arrives after the screen has already left.
-    if (navigation.isFocused()) {
-      navigation.push(toy.routeName, { optionId, ...settings });
-    }
-  };
+  const openOption = useFocusedCallback(optionId =>
+    navigation.push(toy.routeName, { optionId, ...settings }),
+  );
 
   const renderTile = ({ id, label, illustration }, { index, width }) => (
     <PictureTile

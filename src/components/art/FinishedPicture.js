@@ -1,18 +1,14 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { COLORS, PALETTE, SHADOW, TONES } from '../../config/theme';
-import { EFFECTS } from '../../content/sounds';
-import { useAudio, useSpeechOnFocus } from '../../hooks/useAudio';
 import { useLayout } from '../../hooks/useLayout';
 import { BackButton } from '../shared/BackButton';
-import { ChildScreenLayout } from '../shared/ChildScreenLayout';
-import { Confetti } from '../shared/Confetti';
+import { CelebrationLayout } from '../shared/CelebrationLayout';
 import { Dino } from '../shared/Dino';
 import { IconButton } from '../shared/IconButton';
 
-/** Shows off a picture in a frame. `renderPicture(width)` draws it; `clip` is Dino's praise. */
+/** Shows a finished picture in a frame. `renderPicture(width)` draws it; `clip` is Dino's praise. */
 export function FinishedPicture({
   backdrop,
   title,
@@ -22,49 +18,41 @@ export function FinishedPicture({
 }) {
   const { t } = useTranslation();
   const { width, safeHeight, uiScale } = useLayout();
-  const { playEffect } = useAudio();
-  useSpeechOnFocus(clip);
-  useEffect(() => {
-    playEffect(EFFECTS.fanfare);
-  }, [playEffect]);
 
   return (
-    <ChildScreenLayout
+    <CelebrationLayout
       testID="finished-picture"
       backdrop={backdrop}
       title={title}
+      clip={clip}
     >
-      <View style={styles.content}>
-        <Animated.View entering={ZoomIn}>
-          <View style={[styles.frame, { borderWidth: 10 * uiScale }]}>
-            {renderPicture(Math.min(width * 0.76, safeHeight * 0.44))}
-          </View>
-        </Animated.View>
-        <View style={styles.buttons}>
-          <Dino pose="cheer" size={Math.min(width * 0.36, 150 * uiScale)} />
-          <IconButton
-            testID="resume-picture"
-            icon="crayon"
-            label={t('artToys.keepGoing')}
-            size={72 * uiScale}
-            onPress={onResume}
-          />
-          <BackButton
-            testID="another-picture"
-            icon="icon_next"
-            label={t('artToys.anotherPicture')}
-            size={80 * uiScale}
-            tone={TONES.action}
-          />
+      <Animated.View entering={ZoomIn}>
+        <View style={[styles.frame, { borderWidth: 10 * uiScale }]}>
+          {renderPicture(Math.min(width * 0.76, safeHeight * 0.44))}
         </View>
+      </Animated.View>
+      <View style={styles.buttons}>
+        <Dino pose="cheer" size={Math.min(width * 0.36, 150 * uiScale)} />
+        <IconButton
+          testID="resume-picture"
+          icon="crayon"
+          label={t('artToys.keepGoing')}
+          size={72 * uiScale}
+          onPress={onResume}
+        />
+        <BackButton
+          testID="another-picture"
+          icon="icon_next"
+          label={t('artToys.anotherPicture')}
+          size={80 * uiScale}
+          tone={TONES.action}
+        />
       </View>
-      <Confetti />
-    </ChildScreenLayout>
+    </CelebrationLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: 'center', justifyContent: 'space-evenly' },
   frame: {
     ...SHADOW,
     padding: 5,

@@ -7,6 +7,7 @@ import { ChildScreenLayout } from '../shared/ChildScreenLayout';
 import { Confetti } from '../shared/Confetti';
 import { DinoMessage } from '../shared/DinoMessage';
 import { IconButton } from '../shared/IconButton';
+import { ReplayButton } from '../shared/ReplayButton';
 
 /** The screen after an unscored item: Dino speaks `audio`, and offers to replay or to leave. */
 export function CompletionLayout({
@@ -28,10 +29,7 @@ export function CompletionLayout({
         title={title}
         message={message}
       >
-        <IconButton
-          testID="replay"
-          icon="icon_replay"
-          label={t('common.replay')}
+        <ReplayButton
           tone={TONES.primary}
           size={buttonSize}
           onPress={onReplay}

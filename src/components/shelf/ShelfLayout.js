@@ -5,13 +5,7 @@ import { useOpenContent } from '../../hooks/useOpenContent';
 import { ChildScreenLayout } from '../shared/ChildScreenLayout';
 import { PictureTile } from '../shared/PictureTile';
 import { TileGrid } from '../shared/TileGrid';
-
-function getBadge({ lockReason, isCompleted }) {
-  if (lockReason) {
-    return 'locked';
-  }
-  return isCompleted ? 'completed' : undefined;
-}
+import { getStatusBadge } from '../shared/getStatusBadge';
 
 /**
  * A screen with one tile for each unscored item of `game`, which speaks
@@ -31,7 +25,7 @@ export function ShelfLayout({ game, backdrop, getTileProps, testID }) {
       illustration={item.illustration}
       width={width}
       colorIndex={index}
-      badge={getBadge(getStatus(item))}
+      badge={getStatusBadge(getStatus(item))}
       onPress={() => openContent(item)}
       {...getTileProps(item, width)}
     />

@@ -3,12 +3,9 @@ import sortBy from 'lodash/sortBy';
 import { shuffleItems } from '../../utils/random';
 import { createCantoneseClip } from '../clips';
 import { GRAPHEME_CLIPS } from '../phonics';
+import { createEnglishChoice } from '../questionParts';
 import { getWord } from '../vocabulary';
-import {
-  createEnglishChoice,
-  createFallbackPrompt,
-  createSoundItem,
-} from './questionParts';
+import { createFallbackPrompt, createSoundItem } from './questionParts';
 
 /**
  * - `echo`: the word is spoken, and again at the end of the slide.

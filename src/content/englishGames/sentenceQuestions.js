@@ -1,9 +1,8 @@
 import difference from 'lodash/difference';
 import { pickItem, sampleItems } from '../../utils/random';
 import { createCantoneseClip, createEnglishClip } from '../clips';
-import { createWordItem } from '../questionParts';
+import { createEnglishChoice, createWordItem } from '../questionParts';
 import { getWord } from '../vocabulary';
-import { createEnglishChoice } from './questionParts';
 
 /** The prepositions that each piece of furniture takes. Its picture is `room_<id>`. */
 const FURNITURE_PREPOSITIONS = {

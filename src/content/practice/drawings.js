@@ -7,10 +7,10 @@ import { layOutGrid } from '../../utils/frames';
  */
 
 export const STIMULUS_WIDTH = 288;
-export const STIMULUS_HEIGHT = 224;
+const STIMULUS_HEIGHT = 224;
 /** The height of a stimulus that leaves room for a row of speaker buttons. */
 export const SHORT_STIMULUS_HEIGHT = 164;
-export const CARD_SIZE = 100;
+const CARD_SIZE = 100;
 
 /** A question mark, which the right choice replaces. */
 export const GAP = { type: 'gap' };

@@ -4,6 +4,7 @@ import { ChildScreenLayout } from '../../components/shared/ChildScreenLayout';
 import { Illustration } from '../../components/shared/Illustration';
 import { PictureTile } from '../../components/shared/PictureTile';
 import { TileGrid } from '../../components/shared/TileGrid';
+import { getStatusBadge } from '../../components/shared/getStatusBadge';
 import { TRACING_SPEECH } from '../../content/characters/tracingSpeech';
 import { summarizeStages } from '../../domain/courseProgress';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
@@ -13,16 +14,6 @@ import { useOpenContent } from '../../hooks/useOpenContent';
 import { useWrittenGlyphs } from './hooks/useWrittenGlyphs';
 
 const PREVIEW_GLYPH_COUNT = 2;
-
-function getBadge(status, nextStatus) {
-  if (status.lockReason) {
-    return 'locked';
-  }
-  if (status.isCompleted) {
-    return 'completed';
-  }
-  return status === nextStatus ? 'next' : undefined;
-}
 
 /** The sets of one writing system, each with how much of it the child has written. */
 export function SetsScreen({ system }) {
@@ -49,7 +40,7 @@ export function SetsScreen({ system }) {
         })}
         width={width}
         colorIndex={index}
-        badge={getBadge(status, nextStage)}
+        badge={getStatusBadge(status, status === nextStage)}
         onPress={() => openContent(item)}
       >
         <View style={styles.preview}>

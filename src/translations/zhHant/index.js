@@ -11,7 +11,6 @@ import { englishStories } from './englishStories';
 import { flashcards } from './flashcards';
 import { handwriting } from './handwriting';
 import { interview } from './interview';
-import { knowledgeGames } from './knowledgeGames';
 import { logicGames } from './logicGames';
 import { mathsGames } from './mathsGames';
 import { practice } from './practice';
@@ -39,7 +38,6 @@ export const zhHant = {
   chineseGames,
   emotionsGames,
   englishGames,
-  knowledgeGames,
   logicGames,
   mathsGames,
   readingGames,

@@ -17,7 +17,7 @@ export function useArrangement({
 }) {
   const [zoneIdsByPiece, setZoneIdsByPiece] = useState({});
 
-  const submit = arrangement => {
+  const submitPlacements = arrangement => {
     onSubmit(arrangement);
     setZoneIdsByPiece(
       pickBy(arrangement, (zoneId, pieceId) => isInRightZone(pieceId, zoneId)),
@@ -31,7 +31,7 @@ export function useArrangement({
     );
     const arrangement = pickBy({ ...remaining, [pieceId]: zoneId });
     if (zoneId && requiredCount === 1) {
-      submit(arrangement);
+      submitPlacements(arrangement);
     } else {
       setZoneIdsByPiece(arrangement);
     }
@@ -63,6 +63,6 @@ export function useArrangement({
     findZoneOfPiece,
     getPieceProps,
     getZoneProps: dragAndDrop.getZoneProps,
-    submitArrangement: () => submit(zoneIdsByPiece),
+    submitArrangement: () => submitPlacements(zoneIdsByPiece),
   };
 }

@@ -84,7 +84,7 @@ const COURSES = {
   K3: { task: 'repair', columnCount: 5, rowCount: 4, length: 6, obstacleCount: 3, stages: [{ bugCount: 1, firstBugIndex: 4 }, { bugCount: 1, firstBugIndex: 0 }, { bugCount: 2, firstBugIndex: 0, distance: 4, obstacleCount: 4 }] },
 };
 
-function getDistance(grid, from, to) {
+function getManhattanDistance(grid, from, to) {
   const [first, second] = [from, to].map(cell =>
     getCellCoordinates(grid, cell),
   );
@@ -98,7 +98,7 @@ function listPrograms(board, cell, length) {
   if (
     cell === null ||
     board.obstacles.includes(cell) ||
-    getDistance(board, cell, board.goal) > length
+    getManhattanDistance(board, cell, board.goal) > length
   ) {
     return [];
   }
@@ -146,7 +146,9 @@ function tryCreatePuzzle(settings) {
     random,
   );
   const goal = pickItem(
-    listCells(grid).filter(cell => getDistance(grid, start, cell) === distance),
+    listCells(grid).filter(
+      cell => getManhattanDistance(grid, start, cell) === distance,
+    ),
     random,
   );
   if (goal === undefined) {

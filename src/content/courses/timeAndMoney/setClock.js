@@ -4,6 +4,7 @@ import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { createWordItem } from '../../questionParts';
 import { getNumberWord, getWord } from '../../vocabulary';
+import { addHours } from './addHours';
 import {
   createTimeClip,
   createTimeLabel,
@@ -20,7 +21,6 @@ import { TIME_SKILLS } from './skills';
 
 const HOURS = range(1, 13);
 const QUARTER_HOURS = [12, 3, 6, 9];
-const addHours = (hour, count) => ((hour + count + 11) % 12) + 1;
 
 /*
  * `scene.hands` are drawn, and `scene.stepMinutes` is the smallest move; the

@@ -1,5 +1,5 @@
 import { getSound } from '../../phonics';
-import { createWordChoice, createWordItem } from '../../questionParts';
+import { createEnglishChoice, createWordItem } from '../../questionParts';
 import { getWord } from '../../vocabulary';
 import { createCardQuestion, definePrompt, splitIds } from '../cardQuestions';
 import {
@@ -25,10 +25,6 @@ function createSoundChoice(letters) {
     label: { zhHant: letters, en: letters },
     audio: sound.audio,
   };
-}
-
-function createEnglishChoice(wordId) {
-  return { ...createWordChoice(wordId), audio: getWord(wordId).englishAudio };
 }
 
 /** Builds a question on the grapheme at `graphemeIndex` of a word, with the rest of it shown. */

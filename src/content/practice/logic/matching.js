@@ -187,16 +187,16 @@ function drawPair([first, second], effects) {
 
 function createMirrorQuestion(wordIds) {
   const isPair = wordIds.length === 2;
-  const drawRow = (ids, effects) =>
+  const drawWords = (ids, effects) =>
     isPair ? drawPair(ids, effects) : drawImage(ids[0], effects);
   const trap = isPair
     ? {
         label: { zhHant: '位置沒有對調', en: 'Not swapped over' },
-        drawing: drawRow(wordIds, { isMirrored: true }),
+        drawing: drawWords(wordIds, { isMirrored: true }),
       }
     : {
         label: { zhHant: '上下倒轉', en: 'Upside down' },
-        drawing: drawRow(wordIds, { isUpsideDown: true }),
+        drawing: drawWords(wordIds, { isUpsideDown: true }),
       };
   return createCardQuestion({
     ...definePrompt(
@@ -206,7 +206,7 @@ function createMirrorQuestion(wordIds) {
     ),
     key: wordIds.join('-'),
     stimulus: drawStimulus([
-      placePart(drawRow(wordIds), [8, 52, 120]),
+      placePart(drawWords(wordIds), [8, 52, 120]),
       placePart(drawImage('standing_mirror'), [124, 14, 40, 196]),
       placePart(GAP, [162, 54, 116]),
     ]),
@@ -214,12 +214,12 @@ function createMirrorQuestion(wordIds) {
       {
         id: 'mirrored',
         label: { zhHant: '左右相反', en: 'Turned round' },
-        drawing: drawRow([...wordIds].reverse(), { isMirrored: true }),
+        drawing: drawWords([...wordIds].reverse(), { isMirrored: true }),
       },
       {
         id: 'unchanged',
         label: { zhHant: '沒有改變', en: 'Just the same' },
-        drawing: drawRow(wordIds),
+        drawing: drawWords(wordIds),
       },
       { id: 'other', ...trap },
     ],

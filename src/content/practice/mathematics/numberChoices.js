@@ -17,7 +17,7 @@ export function getNumberClip(value) {
 }
 
 /** Returns a choice that shows the numeral alone. */
-export function createNumeralChoice(value) {
+function createNumeralChoice(value) {
   return {
     id: value,
     drawing: drawLatin(value),

@@ -1,5 +1,6 @@
 import range from 'lodash/range';
 import { createCantoneseClip } from '../../clips';
+import { addHours } from '../../courses/timeAndMoney/addHours';
 import {
   createTimeClip,
   createTimeLabel,
@@ -26,7 +27,6 @@ import {
 const HOURS = range(1, 13);
 const MINUTES_PER_NUMERAL = 5;
 
-const addHours = (hour, count) => ((hour + count + 11) % 12) + 1;
 const drawClock = time => ({ type: 'clock', time: getDialMinutes(time) });
 
 function createTimeChoice(time) {

@@ -1,11 +1,14 @@
 import { createCantoneseClip } from '../../clips';
 import {
-  createEnglishChoice,
   createFallbackPrompt,
   createSoundItem,
 } from '../../englishGames/questionParts';
 import { getContrastingSound } from '../../phonics/minimalPairs';
-import { createWordItem, defineSkill } from '../../questionParts';
+import {
+  createEnglishChoice,
+  createWordItem,
+  defineSkill,
+} from '../../questionParts';
 import { getWord } from '../../vocabulary';
 
 const BACKDROP = 'backdrop_reading_nook';

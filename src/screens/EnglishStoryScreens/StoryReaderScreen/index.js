@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StoryPager } from '../../../components/stories/StoryPager';
 import { ROUTES } from '../../../config/routeNames';
 import { getStoryOfItem } from '../../../content/stories/english';
+import { useFocusedCallback } from '../../../hooks/useFocusedCallback';
 import { PageText } from './components/PageText';
 
 function getPagesWithSpokenTitle({
@@ -23,12 +24,9 @@ export function StoryReaderScreen({ navigation, route }) {
     [contentId],
   );
 
-  const openLesson = () => {
-    // A repeated tap arrives after the screen has already left.
-    if (navigation.isFocused()) {
-      navigation.replace(ROUTES.soundLesson, { contentId });
-    }
-  };
+  const openLesson = useFocusedCallback(() =>
+    navigation.replace(ROUTES.soundLesson, { contentId }),
+  );
 
   return (
     <StoryPager

@@ -3,7 +3,7 @@ import { DECKS, getCard } from '../../../content/flashcards/cards';
 const TRAILING_LOCKED_CARD_COUNT = 2;
 
 /** Holds no word, so that a screen cannot reveal one. */
-export const LOCKED_CARD = { isLocked: true };
+const LOCKED_CARD = { isLocked: true };
 
 /** The deck that a locked card asks to open. */
 export const FIRST_PREMIUM_DECK = DECKS.find(deck => deck.tier === 'premium');

@@ -5,8 +5,8 @@ import { BackButton } from '../../../components/shared/BackButton';
 import { Backdrop } from '../../../components/shared/Backdrop';
 import { Confetti } from '../../../components/shared/Confetti';
 import { Dino } from '../../../components/shared/Dino';
-import { IconButton } from '../../../components/shared/IconButton';
 import { LightStatusBar } from '../../../components/shared/LightStatusBar';
+import { ReplayButton } from '../../../components/shared/ReplayButton';
 import { COLORS, RADII, SCREEN_MARGIN, TONES } from '../../../config/theme';
 import { TRACING_SPEECH } from '../../../content/characters/tracingSpeech';
 import { useSpeechOnFocus } from '../../../hooks/useAudio';
@@ -51,10 +51,7 @@ export function SetComplete({ system, glyphs, onReplay }) {
         <Dino pose="cheer" size={270 * scale} />
         <View style={styles.buttons}>
           <BackButton size={buttonSize} />
-          <IconButton
-            testID="replay"
-            icon="icon_replay"
-            label={t('common.replay')}
+          <ReplayButton
             tone={TONES.action}
             size={buttonSize}
             onPress={onReplay}

@@ -4,7 +4,7 @@ import { useRecordCompletion } from '../../../hooks/useRecordCompletion';
 import { selectResults } from '../../../state/selectors/progressSelectors';
 
 /** A written glyph is stored as a result of its own, so that a set can be finished over several days. */
-export const getGlyphResultId = ({ contentId, char }) => `${contentId}/${char}`;
+const getGlyphResultId = ({ contentId, char }) => `${contentId}/${char}`;
 
 /** Reads and records which glyphs the active child has written. A set's last glyph completes the set. */
 export function useWrittenGlyphs() {

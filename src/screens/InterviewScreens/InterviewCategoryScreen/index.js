@@ -5,6 +5,7 @@ import { Confetti } from '../../../components/shared/Confetti';
 import { IconButton } from '../../../components/shared/IconButton';
 import { BackButton } from '../../../components/shared/BackButton';
 import { PreviousButton } from '../../../components/shared/PreviousButton';
+import { ReplayButton } from '../../../components/shared/ReplayButton';
 import { TONES, TOUCH_TARGETS } from '../../../config/theme';
 import { findContentItem } from '../../../content/catalog';
 import { INTERVIEW_SPEECH } from '../../../content/interview/interviewSpeech';
@@ -56,10 +57,7 @@ export function InterviewCategoryScreen({ route }) {
           clip={INTERVIEW_SPEECH.categoryEnd}
         >
           <BackButton testID="leave-category" size={buttonSize} />
-          <IconButton
-            testID="replay"
-            icon="icon_replay"
-            label={t('common.replay')}
+          <ReplayButton
             tone={TONES.action}
             size={buttonSize}
             onPress={() => setIsFinished(false)}

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { DiscardChangesDialog } from '../../../components/parent/DiscardChangesDialog';
 import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayout';
 import { ProfileFields } from '../../../components/profile/ProfileFields';
 import { useCreateProfile } from '../../../components/profile/useCreateProfile';
@@ -71,15 +72,7 @@ export function ProfileEditorScreen({ route }) {
           onCancel={() => setIsConfirmingDelete(false)}
         />
       )}
-      {discard.isAsking && (
-        <ConfirmDialog
-          title={t('common.discardTitle')}
-          message={t('common.discardMessage')}
-          confirmLabel={t('common.discard')}
-          onConfirm={discard.confirmDiscard}
-          onCancel={discard.cancelDiscard}
-        />
-      )}
+      {discard.isAsking && <DiscardChangesDialog discard={discard} />}
     </ParentScreenLayout>
   );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { DiscardChangesDialog } from '../../../components/parent/DiscardChangesDialog';
 import { Notice } from '../../../components/parent/Notice';
 import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayout';
-import { ConfirmDialog } from '../../../components/shared/ConfirmDialog';
 import { PillButton } from '../../../components/shared/PillButton';
 import { ROUTES } from '../../../config/routeNames';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
@@ -76,15 +76,7 @@ export function SchoolWordListScreen({ navigation }) {
         <SavedNotice nickname={nickname} onPractise={openChildMenu} />
       )}
       {!draft.isOverLimit && <WordListSummary entries={draft.entries} />}
-      {discard.isAsking && (
-        <ConfirmDialog
-          title={t('common.discardTitle')}
-          message={t('common.discardMessage')}
-          confirmLabel={t('common.discard')}
-          onConfirm={discard.confirmDiscard}
-          onCancel={discard.cancelDiscard}
-        />
-      )}
+      {discard.isAsking && <DiscardChangesDialog discard={discard} />}
     </ParentScreenLayout>
   );
 }

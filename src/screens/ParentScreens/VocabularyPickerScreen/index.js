@@ -20,6 +20,7 @@ import {
   createKnownEntry,
   parseStoredWord,
 } from '../../../domain/wordListParsing';
+import { useFocusedCallback } from '../../../hooks/useFocusedCallback';
 import { PickerFooter } from './components/PickerFooter';
 import { PickerHeader } from './components/PickerHeader';
 import { WordRow } from './components/WordRow';
@@ -53,12 +54,7 @@ export function VocabularyPickerScreen({ navigation, route }) {
     });
   });
 
-  const finishPicking = () => {
-    // A repeated tap arrives after the screen has already left.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
+  const finishPicking = useFocusedCallback(() => navigation.goBack());
 
   const renderWord = ({ item: word }) => (
     <WordRow

@@ -47,12 +47,12 @@ export function useWheel({ cabinCount, onSelect }) {
     scheduleOnRN(settleWheel, settledRotation);
   };
 
-  const onTouchStart = point => {
+  const handleTouchStart = point => {
     'worklet';
     drag.set({ angle: getAngleOfPoint(point, WHEEL_CENTER), travel: 0 });
   };
 
-  const onTouchMove = point => {
+  const handleTouchMove = point => {
     'worklet';
     const angle = getAngleOfPoint(point, WHEEL_CENTER);
     const change = getShortestRotation(drag.get().angle, angle);
@@ -60,7 +60,7 @@ export function useWheel({ cabinCount, onSelect }) {
     rotation.set(rotation.get() + change);
   };
 
-  const onTouchEnd = () => {
+  const handleTouchEnd = () => {
     'worklet';
     const { angle, travel } = drag.get();
     const isTap = travel < MAXIMUM_TAP_ROTATION;
@@ -72,6 +72,10 @@ export function useWheel({ cabinCount, onSelect }) {
     selectedIndex: settled.selectedIndex,
     getCabinAngle: index => settled.rotation + index * step,
     stepWheel: stepCount => turnTo(settled.rotation - stepCount * step),
-    touchHandlers: { onTouchStart, onTouchMove, onTouchEnd },
+    touchHandlers: {
+      onTouchStart: handleTouchStart,
+      onTouchMove: handleTouchMove,
+      onTouchEnd: handleTouchEnd,
+    },
   };
 }

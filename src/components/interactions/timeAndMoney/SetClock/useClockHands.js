@@ -60,7 +60,7 @@ export function useClockHands({ startTime, stepMinutes, onSettle }) {
     onSettle(time);
   });
 
-  const onTouchStart = point => {
+  const handleTouchStart = point => {
     'worklet';
     const angle = getAngleOfPoint(point, CLOCK_CENTER);
     const previous = drag.get();
@@ -73,7 +73,7 @@ export function useClockHands({ startTime, stepMinutes, onSettle }) {
     shownTime.set(withTiming(time, SETTLE_TIMING));
   };
 
-  const onTouchMove = point => {
+  const handleTouchMove = point => {
     'worklet';
     const previous = drag.get();
     const angle = getAngleOfPoint(point, CLOCK_CENTER);
@@ -88,7 +88,7 @@ export function useClockHands({ startTime, stepMinutes, onSettle }) {
     }
   };
 
-  const onTouchEnd = () => {
+  const handleTouchEnd = () => {
     'worklet';
     const previous = drag.get();
     const time = snapTime({ ...previous, stepMinutes });
@@ -111,6 +111,10 @@ export function useClockHands({ startTime, stepMinutes, onSettle }) {
     movableHands: hands,
     shownTime,
     stepTime,
-    touchHandlers: { onTouchStart, onTouchMove, onTouchEnd },
+    touchHandlers: {
+      onTouchStart: handleTouchStart,
+      onTouchMove: handleTouchMove,
+      onTouchEnd: handleTouchEnd,
+    },
   };
 }

@@ -3,19 +3,13 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { PictureTile } from '../../../../components/shared/PictureTile';
+import { getStatusBadge } from '../../../../components/shared/getStatusBadge';
 import { getResumeIndex } from '../../../../domain/interviewPosition';
 import { useContentStatus } from '../../../../hooks/useContentStatus';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 import { useOpenContent } from '../../../../hooks/useOpenContent';
 import { selectInterviewPositions } from '../../../../state/interviewSlice';
 import { ProgressBar } from '../../components/ProgressBar';
-
-function getBadge({ lockReason, isCompleted }) {
-  if (lockReason) {
-    return 'locked';
-  }
-  return isCompleted ? 'completed' : undefined;
-}
 
 /** A category with its question count, format, and the child's position in it. */
 export function CategoryTile({ item, index, width }) {
@@ -38,7 +32,7 @@ export function CategoryTile({ item, index, width }) {
       caption={`${countText}\n${t(`interview.formats.${item.format}`)}`}
       width={width}
       colorIndex={index}
-      badge={getBadge(getStatus(item))}
+      badge={getStatusBadge(getStatus(item))}
       onPress={() => openContent(item)}
     >
       <Illustration id={item.illustration} size={width * 0.62} />

@@ -1,21 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/shared/AppText';
 import { Illustration } from '../../../../components/shared/Illustration';
+import { getFrameStyle } from '../../../../components/stage/StageContext';
 import { COLORS, SCREEN_MARGIN, SHADOW } from '../../../../config/theme';
 import { useLayout } from '../../../../hooks/useLayout';
 import { PAGE_VIEW_BOX } from '../../../../services/DocumentService/documentHtml';
 
 const MAXIMUM_HEIGHT_SHARE = 0.56;
-
-function scaleBox({ x, y, width, height }, scale) {
-  return {
-    position: 'absolute',
-    left: x * scale,
-    top: y * scale,
-    width: width * scale,
-    height: height * scale,
-  };
-}
 
 function Page({ layout: { frame, pictures, lines }, scale }) {
   const border = {
@@ -29,15 +20,15 @@ function Page({ layout: { frame, pictures, lines }, scale }) {
         <Illustration
           key={picture.id}
           id={picture.id}
-          style={scaleBox(picture, scale)}
+          style={getFrameStyle(picture, scale)}
         />
       ))}
-      <View style={[scaleBox(frame, scale), border]} />
+      <View style={[getFrameStyle(frame, scale), border]} />
       {lines.map(({ text, y, size, color }) => (
         <View
           key={y}
           style={[
-            scaleBox(
+            getFrameStyle(
               {
                 x: 0,
                 y: y - size,

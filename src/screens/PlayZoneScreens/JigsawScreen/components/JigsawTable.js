@@ -10,6 +10,7 @@ import { ChildScreenLayout } from '../../../../components/shared/ChildScreenLayo
 import { Confetti } from '../../../../components/shared/Confetti';
 import { Dino } from '../../../../components/shared/Dino';
 import { IconButton } from '../../../../components/shared/IconButton';
+import { ReplayButton } from '../../../../components/shared/ReplayButton';
 import { SpeechBubble } from '../../../../components/shared/SpeechBubble';
 import { Stage } from '../../../../components/stage/Stage';
 import { StageView } from '../../../../components/stage/StageView';
@@ -74,10 +75,8 @@ export function JigsawTable({ picture, onReplay, onNext }) {
             <>
               <FinishedScene picture={picture} isPlaying={isInView} />
               <StageView frame={TRAY} style={styles.buttons}>
-                <IconButton
+                <ReplayButton
                   testID="replay-jigsaw"
-                  icon="icon_replay"
-                  label={t('common.replay')}
                   size={68 * stageScale}
                   tone={TONES.accent}
                   onPress={onReplay}
