@@ -1,7 +1,7 @@
 const { getStartedAudio, openApp } = require('./support/browser');
 const {
   dispatchTouch,
-  dragTestId,
+  dragPieces,
   dragThrough,
   getCenter,
   locateVisible,
@@ -17,9 +17,7 @@ const {
 } = require('./support/player');
 
 async function sortByDragging(page, { answer }) {
-  for (const [choiceId, binId] of Object.entries(answer.value)) {
-    await dragTestId(page, `piece-${choiceId}`, `zone-${binId}`);
-  }
+  await dragPieces(page, Object.entries(answer.value));
   await tapTestId(page, 'confirm');
 }
 

@@ -4,16 +4,15 @@ const {
   tapTestId,
   waitForTestId,
 } = require('./support/gestures');
+const { createScreenQuery } = require('./support/player');
 const { swipeTestId } = require('./support/swipes');
 
 const openCards = params =>
   openApp({
-    query: {
+    query: createScreenQuery('Flashcards', params, {
       sample: 'free',
       language: 'en',
-      screen: 'Flashcards',
-      params: JSON.stringify(params),
-    },
+    }),
   });
 
 async function swipeToCard(page, direction, progressText) {

@@ -8,16 +8,12 @@ const {
   tapTestId,
   waitForTestId,
 } = require('./support/gestures');
-const {
-  convertPoints,
-  createPadQuery,
-  drawStrokes,
-  writeGlyph,
-} = require('./support/tracing');
+const { createScreenQuery } = require('./support/player');
+const { convertPoints, drawStrokes, writeGlyph } = require('./support/tracing');
 
 async function openPad(screen, char) {
   const page = await openApp({
-    query: createPadQuery(screen, { characters: [char] }),
+    query: createScreenQuery(screen, { characters: [char] }),
   });
   await waitForTestId(page, 'pad-tracing');
   return page;

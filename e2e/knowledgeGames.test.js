@@ -1,4 +1,3 @@
-const { openApp } = require('./support/browser');
 const { tapTestId, waitForTestId } = require('./support/gestures');
 const {
   dragRemedies,
@@ -7,10 +6,7 @@ const {
   solveRemedies,
   solveSearch,
 } = require('./support/knowledge');
-const { createQuestionQuery, playRound } = require('./support/player');
-
-const openQuestions = (contentId, questionIndexes) =>
-  openApp({ query: createQuestionQuery(contentId, questionIndexes) });
+const { openQuestions, playRound } = require('./support/player');
 
 const getWrongIds = ({ choices, answer }) =>
   choices.map(({ id }) => id).filter(id => !answer.value.includes(id));

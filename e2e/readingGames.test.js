@@ -1,6 +1,5 @@
-const { openApp } = require('./support/browser');
 const {
-  createQuestionQuery,
+  openQuestions,
   playRound,
   revealQuestion,
 } = require('./support/player');
@@ -13,9 +12,6 @@ const {
   submitByTapping,
 } = require('./support/readingGames');
 const { tapTestId } = require('./support/gestures');
-
-const openQuestions = (contentId, questionIndexes = [0]) =>
-  openApp({ query: createQuestionQuery(contentId, questionIndexes) });
 
 /** Returns the moves that join each choice to the next choice's target. */
 function getRotatedMoves({ answer }) {

@@ -2,11 +2,10 @@ const {
   CLOCK_CENTER,
 } = require('../src/components/interactions/timeAndMoney/SetClock/clockLayout');
 const { getPointAtAngle } = require('../src/domain/dial');
-const { openApp } = require('./support/browser');
 const { dragThrough, getCenter, tapTestId } = require('./support/gestures');
 const {
-  createQuestionQuery,
   getStageConverter,
+  openQuestions,
   playRound,
 } = require('./support/player');
 const {
@@ -19,9 +18,6 @@ const {
 } = require('./support/timeAndMoney');
 
 const NUMERAL_RADIUS = 84;
-
-const openQuestions = (contentId, questionIndexes) =>
-  openApp({ query: createQuestionQuery(contentId, questionIndexes) });
 
 async function tapCoins(page, coins) {
   for (const coin of coins) {

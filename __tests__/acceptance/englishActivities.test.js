@@ -9,7 +9,7 @@ import { getWord } from '../../src/content/vocabulary';
 import { createAudioService } from '../../src/services/AudioService/createAudioService';
 import {
   answerWrongly,
-  pressTestId,
+  pressInOrder,
   revealQuestion,
   waitUntil,
 } from '../support/actions';
@@ -40,14 +40,8 @@ const openQuestion = (questionId, options) =>
 async function playQuestion(questionId, testIds) {
   const services = await openQuestion(questionId);
   await revealQuestion();
-  await pressInOrder(testIds);
+  await pressInOrder(...testIds);
   return services;
-}
-
-async function pressInOrder(testIds) {
-  for (const testId of testIds) {
-    await pressTestId(testId);
-  }
 }
 
 const listKeyIds = names => names.split(' ').map(name => `key-${name}`);
@@ -104,7 +98,7 @@ describe('dictation', () => {
     await playQuestion(DICTATION_ID, [...listKeyIds('c a p'), 'confirm']);
     await advanceTime(MISS_DEBOUNCE_MS);
 
-    await pressInOrder(['key-t', 'confirm']);
+    await pressInOrder('key-t', 'confirm');
 
     expect(isCelebrating()).toBe(true);
   });

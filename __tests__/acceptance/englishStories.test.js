@@ -3,7 +3,7 @@ import { ROUTES } from '../../src/config/routeNames';
 import { createPhonemeClip, getClipKey } from '../../src/content/clips';
 import { ENGLISH_STORIES } from '../../src/content/stories/english/stories';
 import { getWord } from '../../src/content/vocabulary';
-import { pressTestId, waitUntil } from '../support/actions';
+import { pressInOrder, pressTestId, waitUntil } from '../support/actions';
 import { readStoredState, renderApp } from '../support/renderApp';
 
 const [story] = ENGLISH_STORIES;
@@ -15,12 +15,6 @@ const BLEND_TAPS = ['blend-grapheme-0', 'blend-grapheme-1', 'blend-grapheme-2'];
 
 const openDay1 = routeName =>
   renderApp({ routeName, params: { contentId: DAY_1_ID } });
-
-async function pressInOrder(...testIds) {
-  for (const testId of testIds) {
-    await pressTestId(testId);
-  }
-}
 
 const openFirstBlend = () => pressInOrder('next-step', 'next-step');
 

@@ -10,14 +10,12 @@ import { CHINESE_GAMES } from '../../src/content/chineseGames';
 import { TAUGHT_READINGS } from '../../src/content/chineseGames/taughtReadings';
 import { WORDS } from '../../src/content/vocabulary';
 import { isCorrectResponse } from '../../src/domain/answers';
+import { listFailingIds } from '../support/listFailingIds';
 
 const listQuestions = game => game.items.flatMap(item => item.getQuestions());
 const [FISHING, WORKSHOP, TRAIN] = CHINESE_GAMES.map(listQuestions);
 const COMPOSITIONS = WORKSHOP.filter(({ scene }) => scene.slots.length > 1);
 const PICTOGRAPHS = WORKSHOP.filter(({ scene }) => scene.slots.length === 1);
-
-const listFailingIds = (questions, isValid) =>
-  questions.filter(question => !isValid(question)).map(({ id }) => id);
 
 /** Returns every ordered selection of `length` different elements of `items`. */
 function listArrangements(items, length) {

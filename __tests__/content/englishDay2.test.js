@@ -6,12 +6,12 @@ import { isCorrectResponse } from '../../src/domain/answers';
 import { createRound } from '../../src/domain/rounds';
 import { createSeededRandom } from '../../src/utils/random';
 import {
-  listFailingIds,
   solveBlending,
   solveDictation,
   solvePair,
   solveSpelling,
 } from '../support/englishSolving';
+import { listFailingIds } from '../support/listFailingIds';
 
 const listSection = (name, items = DAY_2_ITEMS) =>
   items

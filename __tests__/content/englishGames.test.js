@@ -4,11 +4,11 @@ import { findEnglishWord, SOUNDS } from '../../src/content/phonics';
 import { getWord } from '../../src/content/vocabulary';
 import { isCorrectResponse } from '../../src/domain/answers';
 import {
-  listFailingIds,
   solveBlending,
   solveSentence,
   solveSpelling,
 } from '../support/englishSolving';
+import { listFailingIds } from '../support/listFailingIds';
 
 const listQuestions = gameId =>
   ENGLISH_GAMES.find(({ id }) => id === gameId).items.flatMap(item =>

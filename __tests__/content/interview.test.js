@@ -10,6 +10,7 @@ import {
   filterByFormat,
 } from '../../src/domain/interviewSelection';
 import { listArtwork } from '../../scripts/illustrations/artwork';
+import { listFailingIds } from '../support/listFailingIds';
 
 const QUESTIONS = INTERVIEW_ITEMS.flatMap(item => item.getInterviewQuestions());
 const FREE_ITEMS = INTERVIEW_ITEMS.filter(({ tier }) => tier === 'free');
@@ -21,11 +22,8 @@ const SCENE_CATEGORIES = [
 const CHINESE = /\p{Script=Han}/u;
 const COLLOQUIAL_CHARACTERS = /[嘅咗喺唔啲佢咩嘢冇哋嚟嗰㗎]/;
 
-const listFailingIds = (isValid, questions = QUESTIONS) =>
-  map(
-    questions.filter(question => !isValid(question)),
-    'id',
-  );
+const listFailingQuestionIds = (isValid, questions = QUESTIONS) =>
+  listFailingIds(questions, isValid);
 const listCategoryQuestions = (...categories) =>
   QUESTIONS.filter(({ category }) => categories.includes(category));
 
@@ -76,7 +74,7 @@ test.each(['id', 'prompt.zhHant', 'prompt.en', 'tip.zhHant', 'tip.en'])(
 
 test('every question has a known format', () => {
   expect(
-    listFailingIds(({ format }) =>
+    listFailingQuestionIds(({ format }) =>
       ['dss', 'traditional', 'both'].includes(format),
     ),
   ).toEqual([]);
@@ -86,7 +84,7 @@ test.each(['prompt', 'answerText', 'followUp', 'tip'])(
   'every %s is in both languages',
   field => {
     expect(
-      listFailingIds(
+      listFailingQuestionIds(
         question =>
           CHINESE.test(question[field].zhHant) &&
           /[a-z]/i.test(question[field].en ?? ''),
@@ -101,7 +99,7 @@ test.each(['prompt', 'tip'])(
     const removeQuotations = text => text.replace(/「.*?」/g, '');
 
     expect(
-      listFailingIds(
+      listFailingQuestionIds(
         question =>
           !COLLOQUIAL_CHARACTERS.test(removeQuotations(question[field].zhHant)),
       ),
@@ -111,7 +109,9 @@ test.each(['prompt', 'tip'])(
 
 test('every picture exists', () => {
   expect(
-    listFailingIds(({ illustration }) => illustration in ILLUSTRATION_LOADERS),
+    listFailingQuestionIds(
+      ({ illustration }) => illustration in ILLUSTRATION_LOADERS,
+    ),
   ).toEqual([]);
 });
 
@@ -119,7 +119,7 @@ test('description, situation and story questions have scenes', () => {
   const sceneIds = map(listArtwork('interview/scenes/*.svg'), 'id');
 
   expect(
-    listFailingIds(
+    listFailingQuestionIds(
       ({ illustration }) => sceneIds.includes(illustration),
       listCategoryQuestions(...SCENE_CATEGORIES),
     ),
@@ -137,7 +137,7 @@ test('every question and follow-up has its audio', () => {
       .filter(Boolean)
       .every(clip => getClipKey(clip) in AUDIO_MANIFEST);
 
-  expect(listFailingIds(hasAudio)).toEqual([]);
+  expect(listFailingQuestionIds(hasAudio)).toEqual([]);
 });
 
 test('English questions are spoken in English after a Cantonese lead-in', () => {
@@ -147,7 +147,7 @@ test('English questions are spoken in English after a Cantonese lead-in', () => 
     targetAudio.text === prompt.en;
 
   expect(
-    listFailingIds(
+    listFailingQuestionIds(
       hasEnglishAudio,
       listCategoryQuestions('english-conversation'),
     ),
@@ -161,6 +161,9 @@ test('a reading question does not speak any clause of its sentence', () => {
       .every(clause => !promptAudio.text.includes(clause));
 
   expect(
-    listFailingIds(isSentenceUnspoken, listCategoryQuestions('read-aloud')),
+    listFailingQuestionIds(
+      isSentenceUnspoken,
+      listCategoryQuestions('read-aloud'),
+    ),
   ).toEqual([]);
 });

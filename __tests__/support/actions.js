@@ -14,6 +14,12 @@ export async function pressTestId(testId) {
   await advanceTime(1);
 }
 
+export async function pressInOrder(...testIds) {
+  for (const testId of testIds) {
+    await pressTestId(testId);
+  }
+}
+
 /** Advances the clock until `isMet()` is true. */
 export async function waitUntil(isMet) {
   for (let pollCount = 0; !isMet(); pollCount += 1) {

@@ -4,10 +4,6 @@ import { getWord } from '../../src/content/vocabulary';
 
 const SENTENCE_PATTERN = /^The (.+) (?:is|are) ((?:in|on|under) the \w+)\.$/;
 
-export function listFailingIds(records, isValid) {
-  return records.filter(record => !isValid(record)).map(({ id }) => id);
-}
-
 /** Takes one tile for each gap in the spoken word; a missing tile gives undefined. */
 export function solveSpelling({ targetAudio, scene, choices }) {
   const tiles = choices.map(({ english }) => english);

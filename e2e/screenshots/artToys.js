@@ -3,7 +3,7 @@ const {
   dragPiecesToBoard,
   findTrayPieceId,
 } = require('../support/artToys');
-const { tapTestId } = require('../support/gestures');
+const { tapTestId, tapTestIds } = require('../support/gestures');
 
 const SCENE_DELAY_MS = 2500;
 const FIRST_DRAWING = { drawingId: 1 };
@@ -12,11 +12,7 @@ const FIRST_DRAWING = { drawingId: 1 };
 const showState = (name, query, testIds = []) => ({
   name: `art-${name}`,
   query,
-  prepare: async page => {
-    for (const testId of testIds) {
-      await tapTestId(page, testId);
-    }
-  },
+  prepare: page => tapTestIds(page, testIds),
 });
 
 const getGalleryQuery = sample =>

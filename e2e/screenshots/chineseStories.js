@@ -1,18 +1,13 @@
-const { tapTestId } = require('../support/gestures');
+const { tapTestIds } = require('../support/gestures');
+const { createScreenQuery } = require('../support/player');
 
 /** A screenshot of the story `storyId` after tapping each of `testIds`. */
 const showStory = (name, storyId, testIds) => ({
   name: `chinese-story-${name}`,
-  query: {
-    sample: 'premium',
-    screen: 'ChineseStory',
-    params: JSON.stringify({ contentId: `read-chinese-stories.${storyId}` }),
-  },
-  prepare: async page => {
-    for (const testId of testIds) {
-      await tapTestId(page, testId);
-    }
-  },
+  query: createScreenQuery('ChineseStory', {
+    contentId: `read-chinese-stories.${storyId}`,
+  }),
+  prepare: page => tapTestIds(page, testIds),
 });
 
 const turnPages = pageCount => Array(pageCount).fill('next-page');

@@ -1,4 +1,4 @@
-const { tapTestId, waitForTestId } = require('../support/gestures');
+const { tapTestIds, waitForTestId } = require('../support/gestures');
 const { createScreenQuery, passParentGate } = require('../support/player');
 
 const openParentScreen = (
@@ -15,11 +15,8 @@ const openParentScreen = (
 });
 const tapInOrder =
   (...testIds) =>
-  async page => {
-    for (const testId of testIds) {
-      await tapTestId(page, testId);
-    }
-  };
+  page =>
+    tapTestIds(page, testIds);
 
 module.exports = [
   { name: 'core-first-launch', query: { sample: 'empty' } },

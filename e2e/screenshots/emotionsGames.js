@@ -4,7 +4,8 @@ const {
   submitUnkindAction,
 } = require('../support/emotionsGames');
 const { defineQuestionScreenshot } = require('../support/gameScreenshots');
-const { dragPieces, submitByDragging } = require('../support/readingGames');
+const { dragPieces } = require('../support/gestures');
+const { submitByDragging } = require('../support/readingGames');
 
 const showQuestion = (name, contentId, act) =>
   defineQuestionScreenshot(`emotions-${name}`, contentId, act);

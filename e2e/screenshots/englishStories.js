@@ -1,4 +1,4 @@
-const { tapTestId } = require('../support/gestures');
+const { tapTestIds } = require('../support/gestures');
 const { createScreenQuery } = require('../support/player');
 
 const BLEND_TAPS = ['blend-grapheme-0', 'blend-grapheme-1', 'blend-grapheme-2'];
@@ -22,11 +22,7 @@ function defineScreenshot(
   return {
     name: `english-stories-${name}`,
     query: createScreenQuery(screen, params, { sample: 'premium', ...query }),
-    prepare: async page => {
-      for (const testId of testIds) {
-        await tapTestId(page, testId);
-      }
-    },
+    prepare: page => tapTestIds(page, testIds),
   };
 }
 

@@ -1,15 +1,14 @@
-const { tapTestId } = require('../support/gestures');
+const { tapTestIds } = require('../support/gestures');
+const { createScreenQuery } = require('../support/player');
 
 const MOTION_DURATION_MS = 600;
 
 /** A screenshot of the cards that `params` names, after tapping each of `testIds`. */
 const showCards = (name, params, testIds = [], sample = 'premium') => ({
   name: `flashcards-${name}`,
-  query: { sample, screen: 'Flashcards', params: JSON.stringify(params) },
+  query: createScreenQuery('Flashcards', params, { sample }),
   prepare: async page => {
-    for (const testId of testIds) {
-      await tapTestId(page, testId);
-    }
+    await tapTestIds(page, testIds);
     await page.waitForTimeout(MOTION_DURATION_MS);
   },
 });

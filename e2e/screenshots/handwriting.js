@@ -6,9 +6,9 @@ const {
   tapTestId,
   waitForTestId,
 } = require('../support/gestures');
+const { createScreenQuery } = require('../support/player');
 const {
   convertPoints,
-  createPadQuery,
   drawStrokes,
   writeFirstPass,
   writeGlyph,
@@ -18,7 +18,7 @@ const {
 function createPadScreenshot(screen, getData) {
   return (name, chars, act) => ({
     name: `handwriting-${name}`,
-    query: createPadQuery(screen, { characters: [...chars] }),
+    query: createScreenQuery(screen, { characters: [...chars] }),
     prepare: page => act(page, getData(chars[0]).medians),
   });
 }
@@ -66,7 +66,7 @@ module.exports = [
   showCharacter('character-set-complete', '人', completeSet),
   {
     name: 'handwriting-character-empty',
-    query: createPadQuery('HandwritingPad', { characters: ['花'] }),
+    query: createScreenQuery('HandwritingPad', { characters: ['花'] }),
   },
   {
     name: 'handwriting-letter-sets',

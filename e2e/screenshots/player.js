@@ -1,5 +1,5 @@
 const {
-  dragTestId,
+  dragPieces,
   dragThrough,
   tapTestId,
   waitForTestId,
@@ -39,9 +39,7 @@ async function countTwoPieces(page) {
 }
 
 async function sortObjects(page, { answer }) {
-  for (const [choiceId, binId] of Object.entries(answer.value)) {
-    await dragTestId(page, `piece-${choiceId}`, `zone-${binId}`);
-  }
+  await dragPieces(page, Object.entries(answer.value));
 }
 
 async function wipeWindow(page) {

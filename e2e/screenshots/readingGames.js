@@ -1,7 +1,7 @@
 const { defineQuestionScreenshot } = require('../support/gameScreenshots');
+const { dragPieces } = require('../support/gestures');
 const {
   chooseObject,
-  dragPieces,
   getOrderMoves,
   lightObject,
   strikeDrum,

@@ -4,18 +4,14 @@ const {
   tapTestId,
   waitForTestId,
 } = require('./gestures');
+const { createScreenQuery } = require('./player');
 
 const HEADER_PIXELS = 100;
 const POLL_INTERVAL_MS = 100;
 
 /** Returns the preview query that opens the toy route `screen` with `params`. */
 function createToyQuery(screen, params = {}) {
-  return {
-    sample: 'free',
-    seed: 'toys',
-    screen,
-    params: JSON.stringify(params),
-  };
+  return createScreenQuery(screen, params, { sample: 'free', seed: 'toys' });
 }
 
 async function enableReducedMotion(page) {

@@ -1,13 +1,9 @@
 const { dragTestId, locateVisible } = require('./gestures');
+const { createScreenQuery } = require('./player');
 
 /** Returns the preview query that opens `screen` with `params`. */
 function createToyQuery(screen, params = {}, overrides = {}) {
-  return {
-    sample: 'free',
-    screen,
-    params: JSON.stringify(params),
-    ...overrides,
-  };
+  return createScreenQuery(screen, params, { sample: 'free', ...overrides });
 }
 
 /** Converts `[x, y]` shares of the box of `testId` to page points. */

@@ -28,6 +28,12 @@ function tapTestId(page, testId) {
   return locateVisible(page, testId).tap();
 }
 
+async function tapTestIds(page, testIds) {
+  for (const testId of testIds) {
+    await tapTestId(page, testId);
+  }
+}
+
 function waitForTestId(page, testId) {
   return locateVisible(page, testId).waitFor();
 }
@@ -60,12 +66,21 @@ async function dragTestId(page, fromTestId, toTestId) {
   await dragThrough(page, points, 3 * MOVE_STEP_PIXELS);
 }
 
+/** `moves` are `[pieceId, zoneId]`. */
+async function dragPieces(page, moves) {
+  for (const [pieceId, zoneId] of moves) {
+    await dragTestId(page, `piece-${pieceId}`, `zone-${zoneId}`);
+  }
+}
+
 module.exports = {
   dispatchTouch,
+  dragPieces,
   dragTestId,
   dragThrough,
   getCenter,
   locateVisible,
   tapTestId,
+  tapTestIds,
   waitForTestId,
 };

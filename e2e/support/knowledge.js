@@ -1,4 +1,4 @@
-const { dragTestId, tapTestId } = require('./gestures');
+const { dragPieces, dragTestId, tapTestId } = require('./gestures');
 
 async function dressDino(page, { answer }) {
   for (const itemId of answer.value) {
@@ -13,9 +13,7 @@ async function markSpots(page, spotIds) {
 }
 
 async function dragRemedies(page, spotIdsByRemedy) {
-  for (const [remedyId, spotId] of Object.entries(spotIdsByRemedy)) {
-    await dragTestId(page, `piece-${remedyId}`, `zone-${spotId}`);
-  }
+  await dragPieces(page, Object.entries(spotIdsByRemedy));
 }
 
 async function solveOuting(page, question) {

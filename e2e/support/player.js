@@ -1,5 +1,6 @@
 const { STAGE_WIDTH } = require('../../src/config/constants');
 const { findQuestion, getQuestions } = require('../../src/content/catalog');
+const { openApp } = require('./browser');
 const { locateVisible, tapTestId } = require('./gestures');
 
 const QUESTION_TEST_ID = /^question-/;
@@ -21,6 +22,10 @@ function createQuestionQuery(contentId, questionIndexes = [0], overrides = {}) {
   const questions = getQuestions(contentId);
   const questionIds = questionIndexes.map(index => questions[index].id);
   return createScreenQuery('GamePlayer', { questionIds }, overrides);
+}
+
+function openQuestions(contentId, questionIndexes) {
+  return openApp({ query: createQuestionQuery(contentId, questionIndexes) });
 }
 
 /** Skips the spoken prompt with a tap, and returns the question on the stage. */
@@ -91,6 +96,7 @@ module.exports = {
   createQuestionQuery,
   createScreenQuery,
   getStageConverter,
+  openQuestions,
   passParentGate,
   playRound,
   revealQuestion,

@@ -1,4 +1,4 @@
-const { dragTestId, dragThrough, getCenter, tapTestId } = require('./gestures');
+const { dragPieces, dragThrough, getCenter, tapTestId } = require('./gestures');
 
 /** Drags the torch beam from the middle of the attic to the object `choiceId`. */
 async function lightObject(page, choiceId) {
@@ -29,13 +29,6 @@ async function submitBeats(page, beatCount) {
   await tapTestId(page, 'confirm');
 }
 
-/** `moves` are `[pieceId, zoneId]`. */
-async function dragPieces(page, moves) {
-  for (const [pieceId, zoneId] of moves) {
-    await dragTestId(page, `piece-${pieceId}`, `zone-${zoneId}`);
-  }
-}
-
 async function submitByDragging(page, moves) {
   await dragPieces(page, moves);
   await tapTestId(page, 'confirm');
@@ -56,7 +49,6 @@ function getOrderMoves(choiceIds) {
 
 module.exports = {
   chooseObject,
-  dragPieces,
   getOrderMoves,
   lightObject,
   strikeDrum,

@@ -3,11 +3,6 @@ const { dragThrough, locateVisible, waitForTestId } = require('./gestures');
 const BOX_SIZE = 1024;
 const MOVE_STEP_PIXELS = 30;
 
-/** Returns the preview query that opens the pad route `screen` with `params`. */
-function createPadQuery(screen, params, sample = 'premium') {
-  return { sample, screen, params: JSON.stringify(params) };
-}
-
 /** Converts points of the glyph box to page pixels. */
 async function convertPoints(page, points) {
   const { x, y, width } = await locateVisible(
@@ -45,10 +40,4 @@ async function writeGlyph(page, medians) {
   await waitForTestId(page, 'pad-complete');
 }
 
-module.exports = {
-  convertPoints,
-  createPadQuery,
-  drawStrokes,
-  writeFirstPass,
-  writeGlyph,
-};
+module.exports = { convertPoints, drawStrokes, writeFirstPass, writeGlyph };

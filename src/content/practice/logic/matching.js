@@ -189,7 +189,7 @@ function createMirrorQuestion(wordIds) {
   const isPair = wordIds.length === 2;
   const drawWords = (ids, effects) =>
     isPair ? drawPair(ids, effects) : drawImage(ids[0], effects);
-  const trap = isPair
+  const distractor = isPair
     ? {
         label: { zhHant: '位置沒有對調', en: 'Not swapped over' },
         drawing: drawWords(wordIds, { isMirrored: true }),
@@ -221,7 +221,7 @@ function createMirrorQuestion(wordIds) {
         label: { zhHant: '沒有改變', en: 'Just the same' },
         drawing: drawWords(wordIds),
       },
-      { id: 'other', ...trap },
+      { id: 'other', ...distractor },
     ],
   });
 }
