@@ -11,11 +11,13 @@ function getPercentile(values, percentile) {
 const getMedian = values => getPercentile(values, 50);
 const roundFigure = value => Math.round(value * 100) / 100;
 
+/** Slows the page's CPU, and returns a function that restores its speed. */
 async function slowDownCpu(page) {
   const session = await page.context().newCDPSession(page);
   await session.send('Emulation.setCPUThrottlingRate', {
     rate: PHONE_CPU_SLOWDOWN,
   });
+  return () => session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
 }
 
 /**
