@@ -57,11 +57,11 @@ test('worksheet: English spells even a word that the app lacks', async () => {
 
   const html = await printWorksheet(services, 'english');
 
-  const indices = [...'quiz'].map(letter =>
+  const indexes = [...'quiz'].map(letter =>
     html.indexOf(`d="${getLetterStrokeData(letter).strokes.join('')}"`),
   );
-  expect(indices).not.toContain(-1);
-  expect(indices).toEqual([...indices].sort((left, right) => left - right));
+  expect(indexes).not.toContain(-1);
+  expect(indexes).toEqual([...indexes].sort((left, right) => left - right));
 });
 
 test('worksheet: only open words have their picture', async () => {

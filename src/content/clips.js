@@ -1,3 +1,5 @@
+import pickBy from 'lodash/pickBy';
+
 /*
  * A clip names one audio file by what it says. `npm run build:audio` renders
  * every clip that a module of src/content exports or that a question holds.
@@ -9,6 +11,14 @@
  */
 export function createCantoneseClip(text, readings) {
   return { voice: 'cantonese', text, ...(readings && { readings }) };
+}
+
+/** Spoken Cantonese, with only those entries of the shared table `readings` that occur in `text`. */
+export function createClipWithReadings(text, readings) {
+  return createCantoneseClip(
+    text,
+    readings && pickBy(readings, (_jyutping, word) => text.includes(word)),
+  );
 }
 
 /** British English. With `ipa`, the audio is synthesised from those phonemes. */

@@ -129,7 +129,7 @@ export function parseWordList(text) {
     .normalize('NFKC')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/’/g, "'");
-  // Splitting on a capturing group puts the Chinese runs at the odd indices.
+  // Splitting on a capturing group puts the Chinese runs at the odd indexes.
   const entries = removeListMarkers(normalizedText)
     .split(CHINESE_RUN)
     .flatMap((part, index) =>

@@ -1,5 +1,4 @@
-import pickBy from 'lodash/pickBy';
-import { createCantoneseClip, createEnglishClip } from '../clips';
+import { createClipWithReadings, createEnglishClip } from '../clips';
 import { INTERVIEW_SPEECH } from './interviewSpeech';
 
 const LANGUAGE_SEPARATOR = ' | ';
@@ -7,14 +6,6 @@ const LANGUAGE_SEPARATOR = ' | ';
 function parseBilingualText(text) {
   const [zhHant, en] = text.split(LANGUAGE_SEPARATOR);
   return { zhHant, en };
-}
-
-/** Returns a clip of `text` with only those of `readings` that occur in it. */
-function createClipWithReadings(text, readings) {
-  return createCantoneseClip(
-    text,
-    readings && pickBy(readings, (_jyutping, word) => text.includes(word)),
-  );
 }
 
 function createCantoneseAudio({ speech, sentence, readings }, { followUp }) {

@@ -1,5 +1,4 @@
-import pickBy from 'lodash/pickBy';
-import { createCantoneseClip } from '../../clips';
+import { createClipWithReadings } from '../../clips';
 
 const READINGS = {
   好朋友: 'hou2 pang4 jau5',
@@ -20,8 +19,5 @@ const READINGS = {
 
 /** Returns the clip of `text`, with the readings of the names and polyphones in it. */
 export function createStoryClip(text) {
-  return createCantoneseClip(
-    text,
-    pickBy(READINGS, (_, word) => text.includes(word)),
-  );
+  return createClipWithReadings(text, READINGS);
 }

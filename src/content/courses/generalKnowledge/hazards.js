@@ -1,4 +1,4 @@
-import { createCantoneseClip } from '../../clips';
+import { createClipWithReadings } from '../../clips';
 
 const READINGS = {
   行: 'haang4',
@@ -7,19 +7,14 @@ const READINGS = {
   刀架: 'dou1 gaa2',
 };
 
-function createClip(text) {
-  const readings = Object.entries(READINGS).filter(([word]) =>
-    text.includes(word),
-  );
-  return createCantoneseClip(
-    text,
-    readings.length > 0 ? Object.fromEntries(readings) : undefined,
-  );
-}
-
 /** Builds something that is drawn and speaks, from `[zhHant, en, spoken]`. */
 function createPicture(id, illustration, [zhHant, en, spoken]) {
-  return { id, illustration, label: { zhHant, en }, audio: createClip(spoken) };
+  return {
+    id,
+    illustration,
+    label: { zhHant, en },
+    audio: createClipWithReadings(spoken, READINGS),
+  };
 }
 
 /**
@@ -36,7 +31,7 @@ function defineHazard({ id, row, danger, advice, safe, remedy }) {
       row,
       fixedIllustration,
     },
-    adviceAudio: createClip(advice),
+    adviceAudio: createClipWithReadings(advice, READINGS),
     safe: safe && {
       ...createPicture(`safe_${id}`, fixedIllustration, safe),
       row,

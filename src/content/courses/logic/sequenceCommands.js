@@ -1,17 +1,8 @@
-import isEqual from 'lodash/isEqual';
-import range from 'lodash/range';
-import uniq from 'lodash/uniq';
-import {
-  DIRECTIONS,
-  getCellCoordinates,
-  getNeighbor,
-  listCells,
-} from '../../../utils/gridCells';
-import { pickItem, sampleItems } from '../../../utils/random';
 import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { createWordChoice, defineSkill } from '../../questionParts';
 import { drawDistinctQuestions } from '../drawDistinctQuestions';
+import { tryCreatePuzzle } from './sequenceCommandsPuzzles';
 
 const QUESTIONS_PER_STAGE = 10;
 const RECIPIENT_IDS = [
@@ -83,95 +74,6 @@ const COURSES = {
   K2: { task: 'plan', columnCount: 4, rowCount: 3, length: 4, obstacleCount: 1, stages: [{ maximumSolutionCount: 3 }, { maximumSolutionCount: 1 }, { distance: 2 }] },
   K3: { task: 'repair', columnCount: 5, rowCount: 4, length: 6, obstacleCount: 3, stages: [{ bugCount: 1, firstBugIndex: 4 }, { bugCount: 1, firstBugIndex: 0 }, { bugCount: 2, firstBugIndex: 0, distance: 4, obstacleCount: 4 }] },
 };
-
-function getManhattanDistance(grid, from, to) {
-  const [first, second] = [from, to].map(cell =>
-    getCellCoordinates(grid, cell),
-  );
-  return (
-    Math.abs(first.column - second.column) + Math.abs(first.row - second.row)
-  );
-}
-
-/** Returns every program of exactly `length` moves that leads from `cell` to the board's goal. */
-function listPrograms(board, cell, length) {
-  if (
-    cell === null ||
-    board.obstacles.includes(cell) ||
-    getManhattanDistance(board, cell, board.goal) > length
-  ) {
-    return [];
-  }
-  return length === 0
-    ? [[]]
-    : DIRECTIONS.flatMap(direction =>
-        listPrograms(
-          board,
-          getNeighbor(board, cell, direction),
-          length - 1,
-        ).map(rest => [direction, ...rest]),
-      );
-}
-
-function addBugs(solution, { bugCount, firstBugIndex, random }) {
-  const bugIndexes = sampleItems(
-    range(firstBugIndex, solution.length),
-    bugCount,
-    random,
-  );
-  return solution.map((direction, index) =>
-    bugIndexes.includes(index)
-      ? pickItem(
-          DIRECTIONS.filter(other => other !== direction),
-          random,
-        )
-      : direction,
-  );
-}
-
-/** Draws one board. Returns `{ board, solutions, program }`, or null if it does not meet `settings`. */
-function tryCreatePuzzle(settings) {
-  const { columnCount, rowCount, length, random, bugCount, directionCount } =
-    settings;
-  const {
-    distance = length,
-    obstacleCount = 0,
-    maximumSolutionCount = Infinity,
-    directions = DIRECTIONS,
-  } = settings;
-  const grid = { columnCount, rowCount };
-  const [start, ...otherCells] = sampleItems(
-    listCells(grid),
-    1 + obstacleCount,
-    random,
-  );
-  const goal = pickItem(
-    listCells(grid).filter(
-      cell => getManhattanDistance(grid, start, cell) === distance,
-    ),
-    random,
-  );
-  if (goal === undefined) {
-    return null;
-  }
-  const board = { ...grid, start, goal, obstacles: otherCells };
-  const solutions = listPrograms(board, start, length);
-  const isSuitable =
-    solutions.length > 0 &&
-    solutions.length <= maximumSolutionCount &&
-    listPrograms(board, start, length - 2).length === 0 &&
-    directions.includes(solutions[0][0]) &&
-    (!directionCount || uniq(solutions[0]).length === directionCount);
-  if (!isSuitable) {
-    return null;
-  }
-  const program = bugCount
-    ? addBugs(pickItem(solutions, random), settings)
-    : [];
-  return solutions.some(solution => isEqual(solution, program))
-    ? null
-    : { board, solutions, program };
-}
 
 function getBoardKey({ start, goal, obstacles }) {
   return [start, goal, ...[...obstacles].sort()].join('-');

@@ -1,5 +1,4 @@
-import pickBy from 'lodash/pickBy';
-import { createCantoneseClip } from '../../clips';
+import { createCantoneseClip, createClipWithReadings } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { defineSkill } from '../../questionParts';
 import { CAUSE_STORIES, PROCESS_STORIES } from './tramStories';
@@ -68,10 +67,7 @@ function createPanelChoice(panelId) {
     illustration: `panel_${panelId}`,
     isFullBleed: true,
     label: { zhHant, en },
-    audio: createCantoneseClip(
-      spoken,
-      pickBy(READINGS, (_, text) => spoken.includes(text)),
-    ),
+    audio: createClipWithReadings(spoken, READINGS),
   };
 }
 

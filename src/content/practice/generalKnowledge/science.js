@@ -1,5 +1,4 @@
-import pickBy from 'lodash/pickBy';
-import { createCantoneseClip } from '../../clips';
+import { createClipWithReadings } from '../../clips';
 import { PROCESS_STORIES } from '../../courses/reading/tramStories';
 import { createCardQuestion, definePrompt } from '../cardQuestions';
 import { GAP, drawImage, drawRow } from '../drawings';
@@ -15,10 +14,7 @@ function createStageChoices({ id, panels }) {
     illustration: `panel_${id}_${index + 1}`,
     isFullBleed: true,
     label: { zhHant, en },
-    audio: createCantoneseClip(
-      spoken,
-      pickBy(READINGS, (_, text) => spoken.includes(text)),
-    ),
+    audio: createClipWithReadings(spoken, READINGS),
   }));
 }
 

@@ -4,7 +4,7 @@ import { estimateWordStartTimes } from '../wordTiming';
 import { usePlaybackId } from './usePlaybackId';
 
 /**
- * Tracks two indices into `page.words`, each possibly null: `spokenIndex`
+ * Tracks two indexes into `page.words`, each possibly null: `spokenIndex`
  * follows the page's clip, and `selectedIndex` is cleared when that clip starts.
  */
 export function useWordHighlight(page) {
