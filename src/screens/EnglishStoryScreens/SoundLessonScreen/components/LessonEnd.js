@@ -9,10 +9,10 @@ import { Dino } from '../../../../components/shared/Dino';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { TapTarget } from '../../../../components/shared/TapTarget';
 import { FONTS } from '../../../../config/fonts';
-import { ROUTES } from '../../../../config/routeNames';
 import { RADII, TILE_COLORS } from '../../../../config/theme';
 import { LESSON_SPEECH } from '../../../../content/stories/english/lessonSpeech';
 import { getWord } from '../../../../content/vocabulary';
+import { useFocusedCallback } from '../../../../hooks/useFocusedCallback';
 import { useLayout } from '../../../../hooks/useLayout';
 import { LessonCard, useLessonContentWidth } from './LessonCard';
 
@@ -22,6 +22,7 @@ const COLUMN_COUNT = 4;
 export function LessonEnd({ story }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useFocusedCallback(() => navigation.goBack());
   const { uiScale, isCompact } = useLayout();
   const [openWord, setOpenWord] = useState(null);
   const cellWidth = Math.floor(useLessonContentWidth() / COLUMN_COUNT);
@@ -33,7 +34,7 @@ export function LessonEnd({ story }) {
         title={t('englishStories.lesson.finished')}
         clips={LESSON_SPEECH.finished}
         nextIcon="icon_tick"
-        onNext={() => navigation.popTo(ROUTES.chapter3)}
+        onNext={goBack}
       >
         <View style={styles.mascot}>
           <Dino pose="cheer" size={(isCompact ? 130 : 220) * uiScale} />
