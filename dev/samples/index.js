@@ -12,7 +12,7 @@ import { SCHOOL_WORDS_SAMPLES } from './schoolWordsSamples';
 import { STICKERS_SAMPLES } from './stickersSamples';
 
 /** Each sample maps `{ classLevel, now }` to the actions (or thunks) that build its state. */
-export const SAMPLES = {
+const SAMPLES = {
   ...CORE_SAMPLES,
   ...ART_TOYS_SAMPLES,
   ...BILLING_SAMPLES,

@@ -7,8 +7,8 @@ import { applyResult } from '../domain/scoring';
 import { applyWeakItemAttempt } from '../domain/weakItems';
 import { createProfileReducer } from './createProfileReducer';
 
-export const ATTEMPT_LOG_LENGTH = 100;
-export const SESSION_LOG_LENGTH = 100;
+const ATTEMPT_LOG_LENGTH = 100;
+const SESSION_LOG_LENGTH = 100;
 
 const ATTEMPT_FIELDS = ['id', 'questionId', 'correct', 'firstTry', 'at'];
 const SESSION_FIELDS = [

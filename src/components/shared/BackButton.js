@@ -1,16 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useFocusedCallback } from '../../hooks/useFocusedCallback';
 import { IconButton } from './IconButton';
 
 export function BackButton(buttonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const goBack = () => {
-    // A repeated tap arrives after the screen has already left.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  };
+  const goBack = useFocusedCallback(() => navigation.goBack());
   return (
     <IconButton
       testID="back"

@@ -1,15 +1,8 @@
-import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
 import { useFadeStyle } from './motion';
-import { useStage } from './StageContext';
 import { StageImage } from './StageImage';
 import { StageView } from './StageView';
+import { useHopStyle } from './useHopStyle';
 
 const HOP_COUNT = 3;
 const FADE_DURATION_MS = 120;
@@ -25,21 +18,13 @@ export function CheeringImage({
   isCheering,
   hopHeight = 8,
 }) {
-  const { scale } = useStage();
-  const hop = useSharedValue(0);
   const restingStyle = useFadeStyle(isCheering ? 0 : 1, FADE_DURATION_MS);
   const cheeringStyle = useFadeStyle(isCheering ? 1 : 0, FADE_DURATION_MS);
-  const hopStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -hopHeight * scale * hop.get() }],
-  }));
-
-  useEffect(() => {
-    if (isCheering) {
-      hop.set(
-        withRepeat(withTiming(1, { duration: 200 }), 2 * HOP_COUNT, true),
-      );
-    }
-  }, [isCheering, hop]);
+  const hopStyle = useHopStyle(Number(isCheering), {
+    height: hopHeight,
+    angle: 0,
+    repeatCount: HOP_COUNT,
+  });
 
   const innerFrame = { ...frame, x: 0, y: 0 };
   return (

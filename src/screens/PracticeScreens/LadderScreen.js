@@ -17,6 +17,7 @@ import { PRACTICE_SPEECH, PRACTICE_SUBJECTS } from '../../content/practice';
 import { SPEECH } from '../../content/sounds';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
 import { useContentStatus } from '../../hooks/useContentStatus';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocalizedText } from '../../hooks/useLocalizedText';
 import { LadderLevel } from './components/LadderLevel';
@@ -30,6 +31,7 @@ import { RUNG_HEIGHT } from './components/Rung';
 import { useLadderProgress } from './useLadderProgress';
 
 const LADDER_WIDTH = 294;
+const FIRST_FRAME_REACH = 3;
 const MAXIMUM_SCALE = 1.7;
 
 /** Returns ScrollView props that keep the rung of `level` in the middle. */
@@ -56,6 +58,7 @@ export function LadderScreen({ route }) {
   const { t } = useTranslation();
   const { getText } = useLocalizedText();
   const { width, insets, uiScale } = useLayout();
+  const isFirstFrame = useIsFirstFrame();
   const getStatus = useContentStatus();
   const subject = PRACTICE_SUBJECTS.find(
     ({ id }) => id === route.params.subjectId,
@@ -112,14 +115,22 @@ export function LadderScreen({ route }) {
             }}
           >
             <LadderSummit scale={scale} />
-            {[...subject.items].reverse().map(item => (
-              <LadderLevel
-                key={item.id}
-                status={getStatus(item)}
-                progress={progress}
-                scale={scale}
-              />
-            ))}
+            {[...subject.items]
+              .reverse()
+              .map(item =>
+                isFirstFrame &&
+                Math.abs(item.ladderLevel - unlockedLevel) >
+                  FIRST_FRAME_REACH ? (
+                  <View key={item.id} style={{ height: RUNG_HEIGHT * scale }} />
+                ) : (
+                  <LadderLevel
+                    key={item.id}
+                    status={getStatus(item)}
+                    progress={progress}
+                    scale={scale}
+                  />
+                ),
+              )}
           </View>
         </ScrollView>
       </Gradient>

@@ -6,6 +6,5 @@ export const selectResults = createProfileSelector('results', {});
 export const selectDailyScores = createProfileSelector('dailyScores', {});
 export const selectWeakItems = createProfileSelector('weakItems', {});
 export const selectLadders = createProfileSelector('ladders', {});
-export const selectSessions = createProfileSelector('sessions', []);
 
 export const selectStarTotal = createSelector([selectResults], sumStars);

@@ -1,13 +1,14 @@
+import range from 'lodash/range';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Illustration } from '../../../components/shared/Illustration';
-import { PictureTile } from '../../../components/shared/PictureTile';
 import { COLORS } from '../../../config/theme';
 import { findNextGameIndex } from '../../../domain/courseProgress';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { useLayout } from '../../../hooks/useLayout';
-import { useLocalizedText } from '../../../hooks/useLocalizedText';
 import { layOutPath } from '../pathLayout';
+import { GameStop } from './GameStop';
 import { PathScenery } from './PathScenery';
 import { PathSegment } from './PathSegment';
 
@@ -22,8 +23,8 @@ function getBadge(summary, isNext) {
 
 /** The winding path of games. It opens scrolled to the next one, where Dino waits. */
 export function CoursePath({ summaries, bottomPadding, onSelect }) {
-  const { width } = useLayout();
-  const { getText } = useLocalizedText();
+  const { width, height: windowHeight } = useLayout();
+  const isFirstFrame = useIsFirstFrame();
   const scrollRef = useRef(null);
   const { stops, tileWidth, tileHeight, height } = useMemo(
     () => layOutPath(summaries.length, width),
@@ -38,9 +39,17 @@ export function CoursePath({ summaries, bottomPadding, onSelect }) {
     top: nextStop.center.y - dinoSize * 0.56,
   };
 
+  const openingOffset = Math.max(0, nextStop.y - tileHeight);
+  const isInOpeningView = ({ y }) =>
+    y + tileHeight > Math.min(openingOffset, height - windowHeight) &&
+    y < openingOffset + windowHeight - tileHeight;
+  const drawnIndexes = range(stops.length).filter(
+    index => !isFirstFrame || isInOpeningView(stops[index]),
+  );
+
   const scrollToNextGame = () =>
     scrollRef.current.scrollTo({
-      y: Math.max(0, nextStop.y - tileHeight),
+      y: openingOffset,
       animated: false,
     });
 
@@ -55,25 +64,26 @@ export function CoursePath({ summaries, bottomPadding, onSelect }) {
       <View style={[styles.content, { minHeight: height + bottomPadding }]}>
         <Illustration id="scenery_hills" width={width} height={hillsHeight} />
         <View style={styles.lawn} />
-        {stops.slice(1).map((stop, index) => (
-          <PathSegment
-            key={index}
-            from={stops[index].exit}
-            to={stop.entry}
-            trackWidth={tileWidth * 0.34}
-          />
-        ))}
-        {stops.map(
-          (stop, index) =>
-            index !== nextIndex && (
-              <PathScenery
-                key={index}
-                stop={stop}
-                index={index}
-                tileWidth={tileWidth}
-              />
-            ),
-        )}
+        {drawnIndexes
+          .filter(index => index > 0)
+          .map(index => (
+            <PathSegment
+              key={index}
+              from={stops[index - 1].exit}
+              to={stops[index].entry}
+              trackWidth={tileWidth * 0.34}
+            />
+          ))}
+        {drawnIndexes
+          .filter(index => index !== nextIndex)
+          .map(index => (
+            <PathScenery
+              key={index}
+              stop={stops[index]}
+              index={index}
+              tileWidth={tileWidth}
+            />
+          ))}
         <Illustration
           id="dino_wave"
           size={dinoSize}
@@ -83,21 +93,16 @@ export function CoursePath({ summaries, bottomPadding, onSelect }) {
             nextStop.isLeft && styles.flipped,
           ]}
         />
-        {summaries.map((summary, index) => (
-          <PictureTile
-            key={summary.game.id}
-            testID={`game-${summary.game.id}`}
-            title={getText(summary.game.title)}
-            illustration={summary.game.illustration}
+        {drawnIndexes.map(index => (
+          <GameStop
+            key={index}
+            game={summaries[index].game}
+            stars={summaries[index].bestStars}
+            badge={getBadge(summaries[index], index === nextIndex)}
+            index={index}
+            stop={stops[index]}
             width={tileWidth}
-            colorIndex={index}
-            stars={summary.bestStars}
-            badge={getBadge(summary, index === nextIndex)}
-            style={[
-              styles.placed,
-              { left: stops[index].x, top: stops[index].y },
-            ]}
-            onPress={() => onSelect(summary.game)}
+            onSelect={onSelect}
           />
         ))}
       </View>

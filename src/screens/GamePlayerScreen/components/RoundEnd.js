@@ -6,8 +6,8 @@ import { BackButton } from '../../../components/shared/BackButton';
 import { Backdrop } from '../../../components/shared/Backdrop';
 import { Confetti } from '../../../components/shared/Confetti';
 import { Dino } from '../../../components/shared/Dino';
-import { IconButton } from '../../../components/shared/IconButton';
 import { LightStatusBar } from '../../../components/shared/LightStatusBar';
+import { ReplayButton } from '../../../components/shared/ReplayButton';
 import { COLORS, TONES } from '../../../config/theme';
 import { ROUND_END_CLIPS, SPEECH } from '../../../content/sounds';
 import { STICKER_SPEECH, getSticker } from '../../../content/stickers';
@@ -83,10 +83,7 @@ export function RoundEnd({ stars, ladderEvent, onReplay }) {
       </View>
       <View style={[styles.lawn, { paddingBottom: insets.bottom }]}>
         <BackButton size={buttonSize} />
-        <IconButton
-          testID="replay"
-          icon="icon_replay"
-          label={t('common.replay')}
+        <ReplayButton
           tone={TONES.action}
           size={buttonSize}
           onPress={onReplay}

@@ -11,6 +11,7 @@ import { TONES } from '../../../config/theme';
 import { STICKER_SCENES, STICKER_SPEECH } from '../../../content/stickers';
 import { STICKER_IDS } from '../../../content/stickers/stickerIds';
 import { useSpeechOnFocus } from '../../../hooks/useAudio';
+import { useFocusedCallback } from '../../../hooks/useFocusedCallback';
 import { useLayout } from '../../../hooks/useLayout';
 import { selectAlbum } from '../../../state/stickersSlice';
 import { SceneTile } from './SceneTile';
@@ -48,12 +49,9 @@ export function StickerAlbum() {
 
   useSpeechOnFocus(isEmpty ? STICKER_SPEECH.howToEarn : STICKER_SPEECH.album);
 
-  const openScene = sceneId => {
-    // A repeated tap arrives after the scene has opened.
-    if (navigation.isFocused()) {
-      navigation.push(ROUTES.stickers, { sceneId });
-    }
-  };
+  const openScene = useFocusedCallback(sceneId =>
+    navigation.push(ROUTES.stickers, { sceneId }),
+  );
 
   return (
     <ChildScreenLayout
