@@ -18,7 +18,7 @@ function listScoresInZone(timeZone, dailyScores, isoTime) {
   const script = `
     require('../../scripts/shared/registerBabel');
     const { listRecentScores } = require('./recentScores');
-    console.log(JSON.stringify(listRecentScores(${JSON.stringify(dailyScores)}, Date.parse('${isoTime}'))));`;
+    process.stdout.write(JSON.stringify(listRecentScores(${JSON.stringify(dailyScores)}, Date.parse('${isoTime}'))));`;
   return JSON.parse(
     execFileSync(process.execPath, ['-e', script], {
       cwd: __dirname,
