@@ -40,7 +40,7 @@ export function TileGrid({ items, renderTile, header }) {
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: 'center', paddingTop: 24 },
+  content: { alignItems: 'center', paddingTop: 26 },
   column: { gap: 24 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP, rowGap: 26 },
 });

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { StagePicker } from '../../components/hub/StagePicker';
 import { useGameSummary } from '../../components/hub/useGameSummary';
 import { ChildScreenLayout } from '../../components/shared/ChildScreenLayout';
-import { Gradient } from '../../components/shared/Gradient';
 import { StarTotal } from '../../components/shared/StarTotal';
-import { COLORS, PALETTE } from '../../config/theme';
+import { PALETTE } from '../../config/theme';
 import { CHAPTERS } from '../../content/chapters';
 import { COURSE_GAMES } from '../../content/courses';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
@@ -15,8 +14,6 @@ import { useLocalizedText } from '../../hooks/useLocalizedText';
 import { selectActiveProfile } from '../../state/selectors/profileSelectors';
 import { CoursePath } from './components/CoursePath';
 import { DOCK_OVERLAP, RoomDock } from './components/RoomDock';
-
-const SKY_COLORS = [PALETTE.yellow200, COLORS.background];
 
 export function Chapter1Screen() {
   const { t } = useTranslation();
@@ -30,7 +27,7 @@ export function Chapter1Screen() {
     <ChildScreenLayout
       testID="chapter-1"
       isScrollable
-      background={<Gradient colors={SKY_COLORS} style={styles.sky} />}
+      background={<View style={styles.sky} />}
       title={getText(CHAPTERS[1].title)}
       subtitle={t('hub.course', { className: t(`classes.${classLevel}`) })}
       headerRight={<StarTotal />}
@@ -52,5 +49,10 @@ export function Chapter1Screen() {
 }
 
 const styles = StyleSheet.create({
-  sky: { position: 'absolute', width: '100%', height: '25%' },
+  sky: {
+    position: 'absolute',
+    width: '100%',
+    height: '25%',
+    backgroundColor: PALETTE.yellow200,
+  },
 });

@@ -54,12 +54,14 @@ export function Chapter2Screen({ navigation }) {
       title={getText(CHAPTERS[2].title)}
       subtitle={getSubtitle(CHAPTERS[2].title)}
       headerRight={<StarTotal />}
+      headerBottom={
+        <SectionSwitch
+          sections={CHAPTER_2_SECTIONS}
+          selectedSection={section}
+          onSelect={selectSection}
+        />
+      }
     >
-      <SectionSwitch
-        sections={CHAPTER_2_SECTIONS}
-        selectedSection={section}
-        onSelect={selectSection}
-      />
       <TileGrid
         key={section.id}
         items={section.games}

@@ -54,5 +54,5 @@ export function Chapter3Screen() {
 }
 
 const styles = StyleSheet.create({
-  stories: { alignItems: 'center', gap: 16, paddingTop: 16 },
+  stories: { alignItems: 'center', gap: 16, paddingTop: 20 },
 });

@@ -7,12 +7,7 @@ import { ChildScreenLayout } from '../../components/shared/ChildScreenLayout';
 import { Gradient } from '../../components/shared/Gradient';
 import { Illustration } from '../../components/shared/Illustration';
 import { LADDER_LEVEL_COUNT } from '../../config/constants';
-import {
-  GRADIENTS,
-  RADII,
-  SCREEN_MARGIN,
-  TOUCH_TARGETS,
-} from '../../config/theme';
+import { GRADIENTS, SCREEN_MARGIN, TOUCH_TARGETS } from '../../config/theme';
 import { PRACTICE_SPEECH, PRACTICE_SUBJECTS } from '../../content/practice';
 import { SPEECH } from '../../content/sounds';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
@@ -86,7 +81,7 @@ export function LadderScreen({ route }) {
     <ChildScreenLayout
       testID="practice-ladder"
       background={
-        <Gradient colors={GRADIENTS.warm} style={StyleSheet.absoluteFill} />
+        <Gradient colors={GRADIENTS.sky} style={StyleSheet.absoluteFill} />
       }
       title={getText(subject.title)}
       subtitle={
@@ -105,46 +100,36 @@ export function LadderScreen({ route }) {
       }
       isScrollable
     >
-      <Gradient colors={GRADIENTS.sky} style={styles.sky}>
-        <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
-          <LadderScenery scale={scale} bottomInset={insets.bottom} />
-          <View
-            style={{
-              width: LADDER_WIDTH * scale,
-              paddingBottom: getGroundHeight(scale, insets.bottom),
-            }}
-          >
-            <LadderSummit scale={scale} />
-            {[...subject.items]
-              .reverse()
-              .map(item =>
-                isFirstFrame &&
-                Math.abs(item.ladderLevel - unlockedLevel) >
-                  FIRST_FRAME_REACH ? (
-                  <View key={item.id} style={{ height: RUNG_HEIGHT * scale }} />
-                ) : (
-                  <LadderLevel
-                    key={item.id}
-                    status={getStatus(item)}
-                    progress={progress}
-                    scale={scale}
-                  />
-                ),
-              )}
-          </View>
-        </ScrollView>
-      </Gradient>
+      <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
+        <LadderScenery scale={scale} bottomInset={insets.bottom} />
+        <View
+          style={{
+            width: LADDER_WIDTH * scale,
+            paddingBottom: getGroundHeight(scale, insets.bottom),
+          }}
+        >
+          <LadderSummit scale={scale} />
+          {[...subject.items]
+            .reverse()
+            .map(item =>
+              isFirstFrame &&
+              Math.abs(item.ladderLevel - unlockedLevel) > FIRST_FRAME_REACH ? (
+                <View key={item.id} style={{ height: RUNG_HEIGHT * scale }} />
+              ) : (
+                <LadderLevel
+                  key={item.id}
+                  status={getStatus(item)}
+                  progress={progress}
+                  scale={scale}
+                />
+              ),
+            )}
+        </View>
+      </ScrollView>
     </ChildScreenLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  sky: {
-    flex: 1,
-    marginTop: 6,
-    overflow: 'hidden',
-    borderTopLeftRadius: RADII.childCard,
-    borderTopRightRadius: RADII.childCard,
-  },
   content: { alignItems: 'center' },
 });

@@ -45,7 +45,6 @@ const styles = StyleSheet.create({
     paddingTop: 8,
     paddingBottom: 4,
     paddingHorizontal: SCREEN_MARGIN,
-    zIndex: 1,
   },
   section: { flex: 1, maxWidth: 226 },
 });
