@@ -29,6 +29,11 @@ const SWIPE_START_DISTANCE = 26;
 const PAGE_TURN_DISTANCE = 36;
 const PAGE_DRAG_RATIO = 0.4;
 const PAGE_COLORS = [...GRADIENTS.warm].reverse();
+// A pale scrim keeps the status bar's dark text legible over night pictures.
+const STATUS_BAR_SCRIM_COLORS = ['E6', 'B3', '00'].map(
+  alpha => `${COLORS.background}${alpha}`,
+);
+const STATUS_BAR_SCRIM_RATIO = 1.6;
 
 /**
  * A whole picture-book screen: the page's picture, its text, Back, a read-to-me
@@ -119,6 +124,13 @@ export function StoryPager({
         finishLabel={finishLabel}
         onTurn={turnPage}
       />
+      <Gradient
+        colors={STATUS_BAR_SCRIM_COLORS}
+        style={[
+          styles.statusBarScrim,
+          { height: insets.top * STATUS_BAR_SCRIM_RATIO },
+        ]}
+      />
       <View style={[styles.header, { top: insets.top + 8 }]}>
         <BackButton size={buttonSize} />
         <SpeakerButton
@@ -135,6 +147,12 @@ export function StoryPager({
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.background },
   page: { flex: 1 },
+  statusBarScrim: {
+    position: 'absolute',
+    top: 0,
+    width: '100%',
+    pointerEvents: 'none',
+  },
   header: {
     position: 'absolute',
     left: SCREEN_MARGIN,
