@@ -57,24 +57,28 @@ test('a locked category opens no question', async () => {
   expect(screen.queryByTestId(/^interview-question-/)).toBeNull();
 });
 
-test('the teacher speaks the question, then listens', async () => {
+test('the teacher speaks the title and the question, then listens', async () => {
   const { spokenKeys } = await openCategory(FREE_ID);
   expect(screen.getByTestId('teacher-speaking')).toBeVisible();
 
   await advanceTime(LONGEST_SPEECH_MS);
 
-  expect(spokenKeys).toEqual([getClipKey(QUESTIONS[0].promptAudio)]);
+  expect(spokenKeys).toEqual([
+    'cantonese|自我介紹',
+    getClipKey(QUESTIONS[0].promptAudio),
+  ]);
   expect(screen.getByTestId('teacher-listening')).toBeVisible();
 });
 
 test('an interrupted question is spoken again on return to the app', async () => {
   const { spokenKeys } = await openCategory(FREE_ID);
+  await pressTestId('next');
 
   await setAppState('background');
   await setAppState('active');
 
-  expect(spokenKeys).toEqual(
-    Array(2).fill(getClipKey(QUESTIONS[0].promptAudio)),
+  expect(spokenKeys.slice(-2)).toEqual(
+    Array(2).fill(getClipKey(QUESTIONS[1].promptAudio)),
   );
 });
 
@@ -84,6 +88,7 @@ test('an English question follows its Cantonese lead-in', async () => {
   await advanceTime(LONGEST_SPEECH_MS);
 
   expect(spokenKeys).toEqual([
+    'cantonese|英語對話',
     'cantonese|請你用英文答。',
     'english|Good morning! How are you today?',
   ]);

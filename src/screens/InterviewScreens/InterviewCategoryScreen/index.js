@@ -8,6 +8,7 @@ import { PreviousButton } from '../../../components/shared/PreviousButton';
 import { ReplayButton } from '../../../components/shared/ReplayButton';
 import { TONES, TOUCH_TARGETS } from '../../../config/theme';
 import { findContentItem } from '../../../content/catalog';
+import { CATEGORY_TITLE_AUDIO } from '../../../content/interview/categoryTitleAudio';
 import { INTERVIEW_SPEECH } from '../../../content/interview/interviewSpeech';
 import { getResumeIndex } from '../../../domain/interviewPosition';
 import { useLayout } from '../../../hooks/useLayout';
@@ -71,6 +72,7 @@ export function InterviewCategoryScreen({ route }) {
   return (
     <QuestionPage
       title={getText(item.title)}
+      titleAudio={CATEGORY_TITLE_AUDIO[contentId]}
       question={questions[index]}
       index={index}
       count={questions.length}

@@ -34,11 +34,13 @@ function usePageWidths(hasSentence) {
 }
 
 /**
- * Asks `question`, at `index` of `count`. `renderControls(parentButton)`
- * returns the bottom row, which includes the button that opens the parent's panel.
+ * Asks `question`, at `index` of `count`, after the optional `titleAudio` on
+ * mount. `renderControls(parentButton)` returns the bottom row, which includes
+ * the button that opens the parent's panel.
  */
 export function QuestionPage({
   title,
+  titleAudio,
   question,
   index,
   count,
@@ -55,7 +57,7 @@ export function QuestionPage({
   const clips = isFollowUpShown
     ? [question.followUpAudio]
     : [question.promptAudio, question.targetAudio].filter(Boolean);
-  useTeacherSpeech(clips);
+  useTeacherSpeech(clips, titleAudio);
   useEffect(() => setFollowUpQuestionId(null), [question.id]);
 
   const toggleFollowUp = () => {
