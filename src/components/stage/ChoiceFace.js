@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { FONTS } from '../../config/fonts';
 import { COLORS } from '../../config/theme';
 import { AppText } from '../shared/AppText';
@@ -6,6 +7,9 @@ import { KaiText } from '../shared/KaiText';
 import { QuantityDots } from './QuantityDots';
 
 const MAXIMUM_DOT_COUNT = 10;
+const MAXIMUM_LINE_SYLLABLE_COUNT = 2;
+// A wider face has larger characters, which leave no height for a second line.
+const MAXIMUM_WRAPPING_ASPECT_RATIO = 1.3;
 const LATIN_GLYPH_WIDTH = 0.6;
 // Android rounds a font size up to whole pixels, so an exact fit would wrap.
 const FONT_ROUNDING_MARGIN = 1;
@@ -22,6 +26,37 @@ function QuantityFace({ quantity, size }) {
   );
 }
 
+/** Splits `jyutping` into two lines if it has more than MAXIMUM_LINE_SYLLABLE_COUNT syllables. */
+function splitJyutping(jyutping) {
+  const syllables = jyutping.split(' ');
+  if (syllables.length <= MAXIMUM_LINE_SYLLABLE_COUNT) {
+    return [jyutping];
+  }
+  return chunk(syllables, Math.ceil(syllables.length / 2)).map(line =>
+    line.join(' '),
+  );
+}
+
+function JyutpingCaption({ jyutping, width, height }) {
+  const isNarrow = width / height <= MAXIMUM_WRAPPING_ASPECT_RATIO;
+  const lines = isNarrow ? splitJyutping(jyutping) : [jyutping];
+  const maximumLength = Math.max(...lines.map(line => line.length));
+  const size = Math.min(
+    height * (lines.length > 1 ? 0.17 : 0.2),
+    width / (maximumLength * LATIN_GLYPH_WIDTH),
+  );
+  return (
+    <AppText
+      fontFamily={FONTS.taughtLatin}
+      color={COLORS.colorPrimary}
+      size={size}
+      align="center"
+    >
+      {lines.join('\n')}
+    </AppText>
+  );
+}
+
 function ChineseFace({ chinese, jyutping, width, height }) {
   const fittedSize = width / Array.from(chinese).length - FONT_ROUNDING_MARGIN;
   const size = Math.min(height * 0.55, fittedSize);
@@ -29,16 +64,7 @@ function ChineseFace({ chinese, jyutping, width, height }) {
     <>
       <KaiText size={size}>{chinese}</KaiText>
       {jyutping && (
-        <AppText
-          fontFamily={FONTS.taughtLatin}
-          color={COLORS.colorPrimary}
-          size={Math.min(
-            height * 0.2,
-            width / (jyutping.length * LATIN_GLYPH_WIDTH),
-          )}
-        >
-          {jyutping}
-        </AppText>
+        <JyutpingCaption jyutping={jyutping} width={width} height={height} />
       )}
     </>
   );

@@ -45,6 +45,7 @@ export function RoundEnd({ stars, ladderEvent, onReplay }) {
     <View testID="round-end" style={styles.screen}>
       <LightStatusBar />
       <Backdrop id="backdrop_celebration" />
+      {isComplete && <Confetti />}
       <View style={[styles.sky, { paddingTop: insets.top + 24 * scale }]}>
         <EarnedStars stars={stars} shownCount={shownCount} size={132 * scale} />
         <View style={styles.titles}>
@@ -89,7 +90,6 @@ export function RoundEnd({ stars, ladderEvent, onReplay }) {
           onPress={onReplay}
         />
       </View>
-      {isComplete && <Confetti />}
     </View>
   );
 }

@@ -15,7 +15,7 @@ export function EmptySlot({ isNext, guideCharacter }) {
           {guideCharacter}
         </KaiText>
       ) : (
-        <AppText isBold size={32 * scale} color={PALETTE.brown500}>
+        <AppText isBold size={32 * scale} color={COLORS.colorPrimary}>
           {isNext ? '?' : ''}
         </AppText>
       )}

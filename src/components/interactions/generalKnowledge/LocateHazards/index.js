@@ -64,12 +64,7 @@ export function LocateHazards({ question, feedback, onAnswer }) {
             {isMarked && !isCorrect && (
               <StageImage
                 id="magnifier_ring"
-                frame={{
-                  x: -4,
-                  y: -4,
-                  width: spot.frame.width + 10,
-                  height: spot.frame.height + 10,
-                }}
+                frame={{ ...spot.frame, x: 0, y: 0 }}
               />
             )}
           </SceneSpot>

@@ -11,10 +11,9 @@ import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { useStage } from '../../../stage/StageContext';
 import { StageView } from '../../../stage/StageView';
 import { Drawing } from './Drawing';
-import { layOutQuestion } from './layout';
+import { getFaceSize, layOutQuestion } from './layout';
 import { Stimulus } from './Stimulus';
 
-const FACE_INSET = 14;
 const SPEAKER_OFFSET = 40;
 
 /** Returns the drawing of a choice that has a `drawing`, an `illustration` or a `quantity`. */
@@ -61,14 +60,19 @@ export function ChooseDrawing({ question, feedback, onAnswer }) {
   const { stimulusFrame, cardGrid, cardFrames } = layOutQuestion(question);
   const answerIndex = choices.findIndex(({ id }) => id === answer.value);
 
-  const renderFace = ({ drawing }, { width, height }) =>
-    drawing && (
+  const renderFace = ({ drawing }, cardFrame) => {
+    if (!drawing) {
+      return null;
+    }
+    const { width, height } = getFaceSize({ drawing, choices, cardFrame });
+    return (
       <Drawing
         drawing={drawing}
-        width={(width - FACE_INSET) * scale}
-        height={(height - FACE_INSET) * scale}
+        width={width * scale}
+        height={height * scale}
       />
     );
+  };
 
   return (
     <>

@@ -48,7 +48,7 @@ export function OrderItems({ question, feedback, onAnswer }) {
       return { id: index, frame, label, audio: chineseAudio };
     },
   );
-  const trayFrames = layOutTray(choices.length);
+  const trayFrames = layOutTray({ count: choices.length, hasTram });
   const emptyIndex = slotIds.indexOf(null);
   const isFull = emptyIndex === -1;
 

@@ -2,12 +2,13 @@ import clamp from 'lodash/clamp';
 import { layOutGrid } from '../../../../utils/frames';
 
 const MAXIMUM_ROW_LENGTH = 3;
+const MAXIMUM_ROW_LENGTH_WITHOUT_TRAM = 4;
 const UPPER_DECK_AREA = { x: 14, y: 23, width: 292, height: 102 };
 const BOTH_DECKS_AREA = { x: 14, y: 22, width: 292, height: 169 };
-const ROW_AREA = { x: 2, y: 40, width: 316, height: 130 };
+const ROW_AREA = { x: 8, y: 40, width: 304, height: 130 };
 
 export const TRAM_FRAME = { x: 0, y: 0, width: 320, height: 214 };
-export const TRAY_AREA = { x: 8, y: 216, width: 304, height: 164 };
+export const TRAY_AREA = { x: 8, y: 216, width: 304, height: 156 };
 
 function layOutSquares({ area, count, columnCount, gap }) {
   const rowCount = Math.ceil(count / columnCount);
@@ -19,8 +20,11 @@ function layOutSquares({ area, count, columnCount, gap }) {
   return layOutGrid({ area, count, columnCount, gap, maximumWidth });
 }
 
-function getColumnCount(count) {
-  return count > MAXIMUM_ROW_LENGTH ? Math.ceil(count / 2) : count;
+function getColumnCount({ count, hasTram }) {
+  const maximumRowLength = hasTram
+    ? MAXIMUM_ROW_LENGTH
+    : MAXIMUM_ROW_LENGTH_WITHOUT_TRAM;
+  return count > maximumRowLength ? Math.ceil(count / 2) : count;
 }
 
 /** The tram drawings leave room for up to three, four or five slots. */
@@ -30,23 +34,23 @@ export function getTramIllustration(slotCount) {
 
 /** Without the tram, up to four slots share one row, as the words of a sentence do. */
 export function layOutSlots({ count, hasTram }) {
-  if (!hasTram && count <= 4) {
-    return layOutSquares({ area: ROW_AREA, count, columnCount: count, gap: 6 });
+  if (!hasTram && count <= MAXIMUM_ROW_LENGTH_WITHOUT_TRAM) {
+    return layOutSquares({ area: ROW_AREA, count, columnCount: count, gap: 4 });
   }
   const area = count > MAXIMUM_ROW_LENGTH ? BOTH_DECKS_AREA : UPPER_DECK_AREA;
   return layOutSquares({
     area,
     count,
-    columnCount: getColumnCount(count),
+    columnCount: getColumnCount({ count, hasTram }),
     gap: 5,
   });
 }
 
-export function layOutTray(count) {
+export function layOutTray({ count, hasTram }) {
   return layOutSquares({
     area: TRAY_AREA,
     count,
-    columnCount: getColumnCount(count),
+    columnCount: getColumnCount({ count, hasTram }),
     gap: 4,
   });
 }
