@@ -3,9 +3,11 @@ import { COLORS, FONT_SIZES, TOUCH_TARGETS } from '../../config/theme';
 import { AppText } from '../shared/AppText';
 import { Illustration } from '../shared/Illustration';
 import { TapTarget } from '../shared/TapTarget';
+import { useIsTextCramped } from './useIsTextCramped';
 
 /** A row of a parent card that opens something. */
 export function LinkRow({ icon, title, caption, ...tapProps }) {
+  const isTextCramped = useIsTextCramped();
   return (
     <TapTarget
       label={caption ? `${title}, ${caption}` : title}
@@ -13,7 +15,7 @@ export function LinkRow({ icon, title, caption, ...tapProps }) {
       style={styles.row}
       {...tapProps}
     >
-      {icon && <Illustration id={icon} size={40} />}
+      {icon && !isTextCramped && <Illustration id={icon} size={40} />}
       <View style={styles.texts}>
         <AppText isBold>{title}</AppText>
         {caption && (

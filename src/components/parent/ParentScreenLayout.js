@@ -14,6 +14,7 @@ import { BackButton } from '../shared/BackButton';
 import { Gradient } from '../shared/Gradient';
 import { Illustration } from '../shared/Illustration';
 import { LightStatusBar } from '../shared/LightStatusBar';
+import { useIsTextCramped } from './useIsTextCramped';
 
 const MAXIMUM_BODY_FONT_SCALE = 2;
 const MAXIMUM_TITLE_FONT_SCALE = 1.3;
@@ -21,6 +22,7 @@ const HEADER_GRADIENT = { start: { x: 0, y: 0 }, end: { x: 1, y: 1 } };
 
 function ParentHeader({ title, subtitle, illustration, hasBackButton }) {
   const { insets, isCompact } = useLayout();
+  const isTextCramped = useIsTextCramped();
   return (
     <View style={[styles.header, { paddingTop: insets.top + 8 }]}>
       <Gradient
@@ -47,7 +49,9 @@ function ParentHeader({ title, subtitle, illustration, hasBackButton }) {
             )}
           </View>
         </MaximumFontScaleContext>
-        <Illustration id={illustration} size={isCompact ? 60 : 84} />
+        {!isTextCramped && (
+          <Illustration id={illustration} size={isCompact ? 60 : 84} />
+        )}
       </View>
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { LinkRow } from '../../../../components/parent/LinkRow';
 import { ParentCard } from '../../../../components/parent/ParentCard';
+import { useIsTextCramped } from '../../../../components/parent/useIsTextCramped';
 import { AppText } from '../../../../components/shared/AppText';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { TapTarget } from '../../../../components/shared/TapTarget';
@@ -25,6 +26,7 @@ function ProfileRow({ profile, isActive }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const isTextCramped = useIsTextCramped();
   const { id, nickname, avatarId, classLevel } = profile;
   const status = t(isActive ? 'parent.playingNow' : 'parent.tapToSwitch');
   return (
@@ -38,7 +40,7 @@ function ProfileRow({ profile, isActive }) {
         style={styles.profile}
         onPress={() => dispatch(switchProfile(id))}
       >
-        <Illustration id={avatarId} size={48} />
+        {!isTextCramped && <Illustration id={avatarId} size={48} />}
         <View style={styles.texts}>
           <AppText isBold>{nickname}</AppText>
           <AppText size={FONT_SIZES.caption} color={COLORS.textSecondary}>

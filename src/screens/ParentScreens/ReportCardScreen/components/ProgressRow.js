@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Caption } from '../../../../components/parent/Caption';
+import { useIsTextCramped } from '../../../../components/parent/useIsTextCramped';
 import { AppText } from '../../../../components/shared/AppText';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { PALETTE, RADII } from '../../../../config/theme';
@@ -14,9 +15,10 @@ export function ProgressRow({
   testID,
   children,
 }) {
+  const isTextCramped = useIsTextCramped();
   return (
     <View accessible testID={testID} style={styles.row}>
-      <Illustration id={illustration} size={40} />
+      {!isTextCramped && <Illustration id={illustration} size={40} />}
       <View style={styles.body}>
         <View style={styles.texts}>
           <AppText isBold size={16}>
