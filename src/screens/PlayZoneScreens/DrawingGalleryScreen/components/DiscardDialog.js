@@ -14,7 +14,9 @@ function DialogChoice({ label, ...buttonProps }) {
   return (
     <View style={styles.choice}>
       <IconButton label={label} size={84 * uiScale} {...buttonProps} />
-      <AppText isBold>{label}</AppText>
+      <AppText isBold size={FONT_SIZES.body * uiScale}>
+        {label}
+      </AppText>
     </View>
   );
 }
@@ -26,7 +28,12 @@ export function DiscardDialog({ drawingId, onDiscard, onKeep }) {
   useSpeechOnFocus(DRAWING_TOY.speech.confirmDiscard);
   return (
     <Dialog testID="discard-dialog" onClose={onKeep}>
-      <AppText role="heading" isBold size={FONT_SIZES.label} align="center">
+      <AppText
+        role="heading"
+        isBold
+        size={FONT_SIZES.label * uiScale}
+        align="center"
+      >
         {t('artToys.discardTitle')}
       </AppText>
       <View style={styles.picture}>

@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { ArtTile } from '../../../../components/art/ArtTile';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { PALETTE, RADII, SHADOW } from '../../../../config/theme';
+import { useLayout } from '../../../../hooks/useLayout';
 import { Thumbnail } from './Thumbnail';
 
 export function GalleryTile({ drawingId, width, hasDiscardBadge, onPress }) {
   const { t } = useTranslation();
+  const { uiScale } = useLayout();
   return (
     <ArtTile
       testID={`drawing-${drawingId}`}
@@ -18,7 +20,7 @@ export function GalleryTile({ drawingId, width, hasDiscardBadge, onPress }) {
       overlay={
         hasDiscardBadge && (
           <View style={styles.badge}>
-            <Illustration id="icon_delete" size={30} />
+            <Illustration id="icon_delete" size={30 * uiScale} />
           </View>
         )
       }

@@ -8,14 +8,16 @@ import {
   RADII,
   SOFT_SHADOW,
 } from '../../../../config/theme';
+import { useLayout } from '../../../../hooks/useLayout';
 
 /** The string `artToys.<noticeKey>` at the top of the paper. */
 export function PaperNotice({ noticeKey }) {
   const { t } = useTranslation();
+  const { uiScale } = useLayout();
   return (
     <View testID={`notice-${noticeKey}`} style={styles.notice}>
-      <Illustration id="dino_think" size={40} />
-      <AppText isBold size={FONT_SIZES.caption}>
+      <Illustration id="dino_think" size={40 * uiScale} />
+      <AppText isBold size={FONT_SIZES.caption * uiScale}>
         {t(`artToys.${noticeKey}`)}
       </AppText>
     </View>
