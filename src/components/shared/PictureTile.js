@@ -56,7 +56,10 @@ export function PictureTile({
             <StarRow
               stars={stars}
               size={28 * scale}
-              style={[styles.stars, { top: -15 * scale }]}
+              style={[
+                styles.stars,
+                { top: -15 * scale, right: badge ? 30 * scale : 0 },
+              ]}
             />
           )}
           {badge && <Badge kind={badge} size={40 * scale} />}
@@ -101,5 +104,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   titles: { flexGrow: 1, justifyContent: 'center', paddingTop: 2 },
-  stars: { position: 'absolute', left: 0, right: 0 },
+  stars: { position: 'absolute', left: 0 },
 });
