@@ -32,6 +32,7 @@ export function PictureTile({
   const { t } = useTranslation();
   const scale = width / REFERENCE_WIDTH;
   const isNext = badge === 'next';
+  const starsInset = badge ? 30 * scale : 0;
   const groundColor = TILE_COLORS[colorIndex % TILE_COLORS.length];
   const titleSize = title.length > LONG_TITLE_LENGTH ? 14.5 : 18;
   const label = [
@@ -56,10 +57,7 @@ export function PictureTile({
             <StarRow
               stars={stars}
               size={28 * scale}
-              style={[
-                styles.stars,
-                { top: -15 * scale, right: badge ? 30 * scale : 0 },
-              ]}
+              style={[styles.stars, { top: -15 * scale, right: starsInset }]}
             />
           )}
           {badge && <Badge kind={badge} size={40 * scale} />}
