@@ -1,6 +1,8 @@
 import { AVATARS } from '../../src/content/avatars';
 import { COURSE_GAMES } from '../../src/content/courses';
+import { ENGLISH_STORY_ITEMS } from '../../src/content/stories/english';
 import { switchProfile } from '../../src/state/profilesSlice';
+import { recordCompletion } from '../../src/state/progressSlices';
 import {
   SAMPLE_PROFILE_ID,
   addSampleProfile,
@@ -42,6 +44,18 @@ export const CORE_SAMPLES = {
   premium: options => [
     addSampleProfile(options),
     grantSamplePremium(options.now),
+  ],
+  storiesRead: options => [
+    addSampleProfile(options),
+    grantSamplePremium(options.now),
+    ...ENGLISH_STORY_ITEMS.filter(({ kind }) => kind === 'story').map(
+      ({ id }) =>
+        recordCompletion({
+          profileId: SAMPLE_PROFILE_ID,
+          contentId: id,
+          endedAt: options.now,
+        }),
+    ),
   ],
   progress: options => createFamily(options, 0),
   siblings: options => createFamily(options, 1),

@@ -1,4 +1,3 @@
-import range from 'lodash/range';
 import uniqBy from 'lodash/uniqBy';
 import { AVATARS } from '../../src/content/avatars';
 import {
@@ -49,7 +48,6 @@ const AWKWARD_NICKNAMES = [
   'W'.repeat(12),
   '龍'.repeat(12),
 ];
-const THREE_YEARS_DAY_COUNT = 3 * 365;
 const MASTERY_RESULTS = [false, true, true, true];
 
 /** Returns one first try at `question` for each of `results`; a miss always picks the same wrong choice. */
@@ -177,26 +175,6 @@ function createTwoWeeks(options) {
   ];
 }
 
-function createThreeYears(options) {
-  const { now } = options;
-  const items = getContentItems().filter(item => item.getQuestions);
-  return [
-    ...createSubscriber(options),
-    ...range(THREE_YEARS_DAY_COUNT).map(day =>
-      recordSampleSession({
-        contentId: items[day % items.length].id,
-        stars: 1 + (day % 3),
-        endedAt: now - day * DAY_MS,
-      }),
-    ),
-    ...items
-      .filter(item => item.ladderLevel)
-      .flatMap(({ id }, index) =>
-        missItems(id, Infinity, now - index * DAY_MS),
-      ),
-  ];
-}
-
 const playOneGame = options => [
   addSampleProfile(options),
   recordSampleSession({
@@ -208,7 +186,6 @@ const playOneGame = options => [
 
 export const REPORT_SAMPLES = {
   report: createTwoWeeks,
-  reportThreeYears: createThreeYears,
   reportOneGame: playOneGame,
   reportMastered: options => [
     ...playOneGame(options),
