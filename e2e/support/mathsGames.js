@@ -82,9 +82,10 @@ const balanceScale = {
       if (scene.oranges.length === 0) {
         await tapTestId(page, `piece-${id}`);
       }
-      await locateVisible(page, 'zone-pan').tap({
-        position: { x: 70, y: 168 },
-      });
+      const pan = locateVisible(page, 'zone-pan');
+      const { width, height } = await pan.boundingBox();
+      // Near the bottom, clear of what is already on the pan.
+      await pan.tap({ position: { x: width / 2, y: height * 0.95 } });
     }
     await tapTestId(page, 'confirm');
   },
