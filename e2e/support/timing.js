@@ -2,6 +2,8 @@
 const { dispatchTouch, getCenter } = require('./gestures');
 
 const PHONE_CPU_SLOWDOWN = 4;
+const PRESS_TIMEOUT_MS = 1000;
+const OPENING_TIMEOUT_MS = 30_000;
 
 function getPercentile(values, percentile) {
   const sorted = [...values].sort((first, second) => first - second);
@@ -52,27 +54,36 @@ function watchNextFrame({ eventName, selector }) {
   });
 }
 
-async function measureTouch(page, point, watchOptions) {
-  await page.evaluate(watchNextFrame, watchOptions);
-  await dispatchTouch(page, 'touchStart', [point]);
-  const pressDelay = watchOptions.selector
-    ? null
-    : await page.evaluate(() => window.frameDelay);
-  await dispatchTouch(page, 'touchEnd', []);
-  return pressDelay ?? page.evaluate(() => window.frameDelay);
+function readFrameDelay(page, timeoutMs) {
+  return page.evaluate(
+    delayMs =>
+      Promise.race([
+        window.frameDelay,
+        new Promise(resolve => setTimeout(resolve, delayMs, null)),
+      ]),
+    timeoutMs,
+  );
 }
 
-/** Returns the time from touching the button at `point` to the frame that shows the press. */
-function measurePressFeedback(page, point) {
-  return measureTouch(page, point, { eventName: 'pointerdown' });
+/**
+ * Returns the time from touching the button at `point` to the frame that shows
+ * the press, or null if nothing shows. The touch is cancelled, so it answers nothing.
+ */
+async function measurePressFeedback(page, point) {
+  await page.evaluate(watchNextFrame, { eventName: 'pointerdown' });
+  await dispatchTouch(page, 'touchStart', [point]);
+  const delay = await readFrameDelay(page, PRESS_TIMEOUT_MS);
+  await dispatchTouch(page, 'touchCancel', []);
+  return delay;
 }
 
 /** Returns the time from releasing `testId` to the frame that shows `selector`. */
 async function measureTapUntil(page, testId, selector) {
-  return measureTouch(page, await getCenter(page, testId), {
-    eventName: 'pointerup',
-    selector,
-  });
+  const point = await getCenter(page, testId);
+  await page.evaluate(watchNextFrame, { eventName: 'pointerup', selector });
+  await dispatchTouch(page, 'touchStart', [point]);
+  await dispatchTouch(page, 'touchEnd', []);
+  return readFrameDelay(page, OPENING_TIMEOUT_MS);
 }
 
 /** An init script: sets `window.launchMs` to the time from the bundle's first statement to Home's first frame. */
