@@ -51,7 +51,6 @@ async function startPreview() {
   );
   setWasmUrl('/dotlottie-player.wasm');
   AppRegistry.registerComponent('Preview', () => Preview);
-  performance.mark('app-start');
   AppRegistry.runApplication('Preview', {
     rootTag: document.getElementById('root'),
   });

@@ -4,7 +4,7 @@ import { FONTS } from '../../config/fonts';
 import { COLORS, FONT_SIZES } from '../../config/theme';
 
 const LINE_HEIGHT_RATIO = 1.25;
-const CHINESE_PATTERN = /[\u2E80-\uFFEF]/;
+export const CHINESE_PATTERN = /[\u2E80-\uFFEF]/;
 const TAUGHT_LATIN_FONTS = [FONTS.taughtLatin, FONTS.taughtLatinBold];
 const TAUGHT_LATIN_LINE_HEIGHT_RATIO = 1.61;
 

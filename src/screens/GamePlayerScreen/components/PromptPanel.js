@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/shared/AppText';
+import { AppText, CHINESE_PATTERN } from '../../../components/shared/AppText';
 import { Dino } from '../../../components/shared/Dino';
 import { SpeakerButton } from '../../../components/shared/SpeakerButton';
 import { SpeechBubble } from '../../../components/shared/SpeechBubble';
@@ -8,7 +8,6 @@ import { TOUCH_TARGETS } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 
 const STACKED_MINIMUM_HEIGHT = 170;
-const CHINESE_PATTERN = /[\u2E80-\uFFEF]/;
 
 /** Returns a font size at which `text` fits in `width` by `height` points. */
 function fitFontSize(text, width, height, maximumSize) {
