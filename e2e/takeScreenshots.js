@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [NAME_SUBSTRING] [--size 320x568] [--language en|zhHant] [--workers 2]
+// Usage: npm run screenshots -- [NAME_SUBSTRING] [--size 320x568] [--language en|zhHant] [--target 44] [--workers 2]
 // Each file of e2e/screenshots exports an array of `{ name, query, prepare(page) }`.
 const path = require('node:path');
 const { parseArgs } = require('node:util');
@@ -16,7 +16,13 @@ const { writeOverviewSheets } = require('./support/overviewSheets');
 const { startPreview } = require('./support/preview');
 
 const SCREENSHOTS_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'screenshots');
-const SIZES = ['320x568', '390x844', '820x1180'];
+// The system bars of an iPhone SE (first generation), an iPhone 14 and an iPad Air.
+const INSETS_BY_SIZE = {
+  '320x568': { top: 20, bottom: 0 },
+  '390x844': { top: 47, bottom: 34 },
+  '820x1180': { top: 24, bottom: 20 },
+};
+const SIZES = Object.keys(INSETS_BY_SIZE);
 const LANGUAGES = ['zhHant', 'en'];
 const ENTRY_ANIMATION_MS = 600;
 
@@ -29,8 +35,12 @@ async function waitUntilRendered(page) {
 }
 
 /** Writes one screenshot and returns its path. A failed state is captured too, and sets the exit code. */
-async function takeScreenshot({ name, query, prepare }, size, language) {
+async function takeScreenshot(
+  { name, query, prepare },
+  { size, language, minimumTargetPoints },
+) {
   const [width, height] = size.split('x').map(Number);
+  const insets = INSETS_BY_SIZE[size];
   const page = await openApp({
     query: {
       build: 'production',
@@ -38,6 +48,7 @@ async function takeScreenshot({ name, query, prepare }, size, language) {
       ...Object.fromEntries(new URLSearchParams(query)),
     },
     viewport: { width, height },
+    insets,
     deviceScaleFactor: width < 600 ? 2 : 1,
   });
   const label = `${size}/${language}/${name}`;
@@ -50,7 +61,10 @@ async function takeScreenshot({ name, query, prepare }, size, language) {
   }
   const imagePath = path.join(SCREENSHOTS_DIRECTORY, `${label}.png`);
   await page.screenshot({ path: imagePath });
-  const findings = await auditLayout(page, imagePath);
+  const findings = await auditLayout(page, imagePath, {
+    insets,
+    minimumTargetPoints,
+  });
   await page.close();
   new Set([
     ...findings,
@@ -66,6 +80,7 @@ async function takeScreenshots() {
     options: {
       size: { type: 'string', multiple: true, default: SIZES },
       language: { type: 'string', multiple: true, default: LANGUAGES },
+      target: { type: 'string', default: '44' },
       workers: { type: 'string', default: '2' },
     },
   });
@@ -78,7 +93,13 @@ async function takeScreenshots() {
     for (const language of values.language) {
       const imagePaths = await Promise.all(
         screenshots.map(screenshot =>
-          limitConcurrency(() => takeScreenshot(screenshot, size, language)),
+          limitConcurrency(() =>
+            takeScreenshot(screenshot, {
+              size,
+              language,
+              minimumTargetPoints: Number(values.target),
+            }),
+          ),
         ),
       );
       const sheetName = `${nameFilter ?? 'all'}_${size}_${language}`;

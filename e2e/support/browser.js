@@ -18,12 +18,14 @@ function launchBrowser() {
 
 /**
  * Opens the preview at PREVIEW_URL in a touch-capable page with empty storage.
- * `query` is an object or a query string; `viewport` is `{ width, height }`.
+ * `query` is an object or a query string; `viewport` is `{ width, height }`, and
+ * `insets` is the `{ top, bottom }` that the system bars would cover.
  */
 async function openApp({
   query = {},
   viewport = DEFAULT_VIEWPORT,
   deviceScaleFactor = 1,
+  insets = {},
 } = {}) {
   browserPromise ??= launchBrowser();
   const browser = await browserPromise;
@@ -37,6 +39,8 @@ async function openApp({
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
   await recordPage(page);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 
   const url = new URL(process.env.PREVIEW_URL);
   url.search = new URLSearchParams(query).toString();

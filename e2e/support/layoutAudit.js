@@ -1,6 +1,5 @@
 const sharp = require('sharp');
 
-const MINIMUM_TARGET_POINTS = 44;
 const MINIMUM_CONTRAST = 4.5;
 const TRANSLATION_KEY_PATTERN = /^[a-z]\w+(\.\w+)+$|\{\{/;
 
@@ -33,6 +32,11 @@ function describeElements() {
       getOpacity(element) > 0.95
     );
   };
+  const hasScrollingAncestor = ({ parentElement: parent }) =>
+    Boolean(parent) &&
+    ((getComputedStyle(parent).overflowY === 'auto' &&
+      parent.scrollHeight > parent.clientHeight) ||
+      hasScrollingAncestor(parent));
   const findShown = selector =>
     [...root.querySelectorAll(selector)].filter(isShown);
   return {
@@ -40,6 +44,8 @@ function describeElements() {
       name: button.dataset.testid ?? button.ariaLabel,
       label: button.ariaLabel,
       size: Math.min(button.offsetWidth, button.offsetHeight),
+      box: button.getBoundingClientRect().toJSON(),
+      isInScroller: hasScrollingAncestor(button),
     })),
     texts: findShown('[dir="auto"]')
       .filter(text => text.textContent.trim())
@@ -53,6 +59,7 @@ function describeElements() {
             .slice(0, 3)
             .map(Number),
           box: range.getBoundingClientRect().toJSON(),
+          isInScroller: hasScrollingAncestor(text),
           isTruncated: text.scrollWidth > text.clientWidth + 2,
         };
       }),
@@ -93,15 +100,23 @@ function measureContrast({ color, box }, { data, info }, viewportWidth) {
 }
 
 /** Returns what looks wrong on `page`, whose screenshot is at `imagePath`, for a person to check. */
-async function auditLayout(page, imagePath) {
+async function auditLayout(
+  page,
+  imagePath,
+  { insets = {}, minimumTargetPoints },
+) {
   const { buttons, texts } = await page.evaluate(describeElements);
   const image = await sharp(imagePath)
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const { width } = page.viewportSize();
+  const { width, height } = page.viewportSize();
+  const isUnderSystemBar = ({ box, isInScroller }) =>
+    !isInScroller &&
+    (box.top < insets.top || box.bottom > height - insets.bottom + 1);
   return [
-    ...buttons.flatMap(({ name, label, size }) => [
-      size < MINIMUM_TARGET_POINTS && `target "${name}" is ${size} points`,
+    ...buttons.flatMap(({ name, label, size, ...button }) => [
+      isUnderSystemBar(button) && `target "${name}" is under a system bar`,
+      size < minimumTargetPoints && `target "${name}" is ${size} points`,
       !label && `target "${name}" has no label`,
     ]),
     ...texts.flatMap(text => {
@@ -109,6 +124,8 @@ async function auditLayout(page, imagePath) {
       const isCutOff =
         text.isTruncated || text.box.left < 0 || text.box.right > width + 1;
       return [
+        isUnderSystemBar(text) &&
+          `text "${text.content}" is under a system bar`,
         isCutOff && `text "${text.content}" is cut off`,
         contrast < MINIMUM_CONTRAST &&
           `text "${text.content}" has contrast ${contrast.toFixed(1)}`,
