@@ -78,6 +78,7 @@ function exportQuestion(question) {
       question,
       'id',
       'contentId',
+      'introductionAudio',
       'promptAudio',
       'targetAudio',
       'interaction',

@@ -11,7 +11,6 @@ import {
 } from '../../../utils/frames';
 import { AppText } from '../../shared/AppText';
 import { Illustration } from '../../shared/Illustration';
-import { TapTarget } from '../../shared/TapTarget';
 import { CheeringImage } from '../../stage/CheeringImage';
 import { ChoiceGroup } from '../../stage/ChoiceGroup';
 import { GuideHand } from '../../stage/GuideHand';
@@ -19,7 +18,6 @@ import { SparkleBurst } from '../../stage/SparkleBurst';
 import { StageButton } from '../../stage/StageButton';
 import { useStage } from '../../stage/StageContext';
 import { StageView } from '../../stage/StageView';
-import { usePairIntroduction } from './usePairIntroduction';
 import { WordButton } from './WordButton';
 
 const RADIO_FRAME = { x: 100, y: 0, width: 120, height: 120 };
@@ -36,10 +34,9 @@ const HALO_WIDTH = 14;
 /** Minimal-pair listening: tap the picture of the word that is heard. The response is its word id. */
 export function ChooseHeardWord({ question, feedback, onAnswer }) {
   const { t } = useTranslation();
-  const { scale, isRevealed } = useStage();
+  const { scale } = useStage();
   const { speakClips } = useAudio();
-  const { isIntroducing, namedId, skipIntroduction } =
-    usePairIntroduction(question);
+  const { namedChoiceId } = feedback;
   const words = question.choices.map(({ id }) => getWord(id));
   const centers = CARD_FRAMES.map(getFrameCenter);
   const getCenter = wordId =>
@@ -58,11 +55,11 @@ export function ChooseHeardWord({ question, feedback, onAnswer }) {
         frame={RADIO_FRAME}
         onPress={() => speakClips(question.targetAudio)}
       />
-      {namedId && (
+      {namedChoiceId && (
         <StageView
-          testID={`named-${namedId}`}
+          testID={`named-${namedChoiceId}`}
           frame={createCenteredFrame(
-            getCenter(namedId),
+            getCenter(namedChoiceId),
             CARD_GRID.maximumWidth + HALO_WIDTH,
             CARD_GRID.maximumHeight + HALO_WIDTH,
           )}
@@ -95,21 +92,12 @@ export function ChooseHeardWord({ question, feedback, onAnswer }) {
           )}
         />
       ))}
-      {namedId && <GuideHand key={namedId} points={[getCenter(namedId)]} />}
-      {feedback.isGuideVisible && !isIntroducing && (
-        <GuideHand points={centers} />
+      {namedChoiceId && (
+        <GuideHand key={namedChoiceId} points={[getCenter(namedChoiceId)]} />
       )}
+      {feedback.isGuideVisible && <GuideHand points={centers} />}
       {feedback.isCorrect && (
         <SparkleBurst center={getCenter(question.answer.value)} />
-      )}
-      {isIntroducing && isRevealed && (
-        <TapTarget
-          testID="show-answers"
-          label={t('player.showAnswers')}
-          style={StyleSheet.absoluteFill}
-          pressedScale={1}
-          onPress={skipIntroduction}
-        />
       )}
     </>
   );

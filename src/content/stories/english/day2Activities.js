@@ -80,11 +80,11 @@ export function createPairQuestions({ words }) {
         zhHant: '聽清楚，是哪一個字？',
         en: 'Listen closely. Which word is it?',
       },
+      introductionAudio: createCantoneseClip('先聽吓呢兩個字。'),
       promptAudio: createCantoneseClip('聽清楚，呢個係邊個字呀？'),
       targetAudio: word.englishAudio,
       fallbackPrompt: createFallbackPrompt('找出', 'Find', word.english),
       choices: words.map(({ id }) => createEnglishChoice(id)),
-      scene: { introductionAudio: createCantoneseClip('先聽吓呢兩個字。') },
       answer: { rule: 'equals', value: word.id },
       learningItem: createSoundItem(getContrastingSound(word, otherWord)),
     };

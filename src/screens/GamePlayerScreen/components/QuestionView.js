@@ -62,6 +62,7 @@ export function QuestionView({ question, round, hasGuide, onSubmit, onDone }) {
     isCorrect,
     missCount,
     lastResponse,
+    namedChoiceId: audio.namedChoiceId,
     isHintVisible: isAnswerable && missCount >= HINT_MISS_COUNT,
     isGuideVisible: isAnswerable && hasGuide && missCount === 0,
   };
@@ -82,7 +83,7 @@ export function QuestionView({ question, round, hasGuide, onSubmit, onDone }) {
       <Stage
         testID={`question-${question.id}`}
         scale={stageScale}
-        isRevealed={audio.isPromptDone}
+        isRevealed={audio.isPromptDone || Boolean(question.introductionAudio)}
         style={!isAnswerable && styles.inert}
       >
         <Interaction

@@ -15,7 +15,17 @@ export function getPromptClips({ promptAudio, targetAudio }) {
   return [promptAudio, targetAudio].filter(Boolean);
 }
 
-/** Speaks a question's prompt, again after an interruption, and the reaction to each answer. */
+function getIntroductionClips({ introductionAudio, choices }) {
+  return introductionAudio
+    ? [introductionAudio, ...choices.map(({ audio }) => audio)]
+    : [];
+}
+
+/**
+ * Speaks a question's introduction once, its prompt again after an interruption,
+ * and the reaction to each answer. `namedChoiceId` is the choice that the
+ * introduction is naming, if any.
+ */
 export function useQuestionAudio(question, { isCorrect }) {
   const { random } = useServices();
   const { hasClip, playEffect, speakClips } = useAudio();
@@ -23,13 +33,29 @@ export function useQuestionAudio(question, { isCorrect }) {
   const promptClips = getPromptClips(question);
   const isAudioMissing = !promptClips.every(hasClip);
   const [isPromptDone, setIsPromptDone] = useState(isAudioMissing);
+  const [introductionIndex, setIntroductionIndex] = useState(null);
+  const isIntroducing = introductionIndex !== null;
 
   const speakPrompt = useLatestCallback(async () => {
     if (!isCorrect) {
-      await speakClips(promptClips);
+      const introductionClips = isPromptDone
+        ? []
+        : getIntroductionClips(question);
+      await speakClips([...introductionClips, ...promptClips], {
+        onClipStart: index =>
+          setIntroductionIndex(index < introductionClips.length ? index : null),
+      });
+      setIntroductionIndex(null);
       setIsPromptDone(true);
     }
   });
+
+  const skipPrompt = () => {
+    setIsPromptDone(true);
+    if (isIntroducing) {
+      speakClips(promptClips);
+    }
+  };
 
   useEffect(() => {
     if (isAppActive) {
@@ -61,7 +87,10 @@ export function useQuestionAudio(question, { isCorrect }) {
   return {
     isAudioMissing,
     isPromptDone,
-    skipPrompt: () => setIsPromptDone(true),
+    namedChoiceId: isIntroducing
+      ? question.choices[introductionIndex - 1]?.id
+      : undefined,
+    skipPrompt,
     speakPrompt,
     speakRetry,
     speakSuccess,
