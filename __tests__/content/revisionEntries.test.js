@@ -2,6 +2,7 @@ import uniqBy from 'lodash/uniqBy';
 import { AUDIO_MANIFEST } from '../../src/assets/audioManifest';
 import { getContentItems, getQuestions } from '../../src/content/catalog';
 import { getClipKey } from '../../src/content/clips';
+import { listLearningItems } from '../../src/domain/attempts';
 import {
   describeCharacter,
   describeSkill,
@@ -9,12 +10,14 @@ import {
   describeWord,
 } from '../../src/domain/revisionEntries';
 
-const WEAK_ITEMS = getContentItems().flatMap(({ id }) =>
-  uniqBy(getQuestions(id), 'learningItem.id').map(question => ({
-    itemType: question.learningItem.type,
-    itemId: question.learningItem.id,
+const listWeakItems = question =>
+  listLearningItems(question).map(({ type, id }) => ({
+    itemType: type,
+    itemId: id,
     lastMissedQuestionId: question.id,
-  })),
+  }));
+const WEAK_ITEMS = getContentItems().flatMap(({ id }) =>
+  uniqBy(getQuestions(id).flatMap(listWeakItems), 'itemId'),
 );
 
 const hasAudio = ({ audio }) =>

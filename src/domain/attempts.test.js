@@ -43,3 +43,37 @@ test('missing audio withholds mastery credit only where the text gives the answe
 
   expect(credits).toEqual([true, false]);
 });
+
+describe('a question with several parts', () => {
+  const BALL_QUESTION = {
+    id: 'words/ball',
+    answer: { rule: 'equals', value: ['皮', '球'] },
+    learningItem: { type: 'char', id: '皮' },
+    partLearningItems: [
+      { type: 'char', id: '皮' },
+      { type: 'char', id: '球' },
+    ],
+  };
+
+  test('a miss counts for the wrong part', () => {
+    const attempt = createAttempt({
+      question: BALL_QUESTION,
+      response: ['皮', '求'],
+    });
+
+    expect(attempt.learningItem.id).toBe('球');
+  });
+
+  test('a success counts for the part that is furthest from mastery', () => {
+    const attempt = createAttempt({
+      question: BALL_QUESTION,
+      response: ['皮', '球'],
+      weakItems: {
+        'char:皮': { successCount: 2 },
+        'char:球': { successCount: 0 },
+      },
+    });
+
+    expect(attempt.learningItem.id).toBe('球');
+  });
+});

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { getContentIdOfQuestion } from '../content/defineQuestionSet';
 import { pickItem } from '../utils/random';
+import { listLearningItems } from './attempts';
 
 const REVIEW_SET_LENGTH = 10;
 
@@ -14,10 +15,10 @@ export function isMastered({ state }) {
  */
 export function listRelatedQuestions(weakItem, getQuestions) {
   const contentId = getContentIdOfQuestion(weakItem.lastMissedQuestionId);
-  return getQuestions(contentId).filter(
-    ({ learningItem }) =>
-      learningItem.type === weakItem.itemType &&
-      learningItem.id === weakItem.itemId,
+  const isWeakItem = ({ type, id }) =>
+    type === weakItem.itemType && id === weakItem.itemId;
+  return getQuestions(contentId).filter(question =>
+    listLearningItems(question).some(isWeakItem),
   );
 }
 
@@ -40,7 +41,9 @@ function pickQuestionIds(weakItems, { getOpenQuestions, random, length }) {
     if (questionIds.length === length) {
       break;
     }
-    const questions = listRelatedQuestions(weakItem, getOpenQuestions);
+    const questions = listRelatedQuestions(weakItem, getOpenQuestions).filter(
+      ({ id }) => !questionIds.includes(id),
+    );
     if (questions.length > 0) {
       questionIds.push(pickQuestion(weakItem, questions, random).id);
     }

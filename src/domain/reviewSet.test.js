@@ -96,3 +96,32 @@ test('a removed question is replaced by one on the same learning item', () => {
 test('the set is empty before any miss', () => {
   expect(drawQuestionIds([])).toEqual([]);
 });
+
+describe('a question with several parts', () => {
+  const getPairQuestions = () => [
+    {
+      id: 'pairs/a',
+      learningItem: { type: 'word', id: '1' },
+      partLearningItems: [
+        { type: 'word', id: '1' },
+        { type: 'word', id: '2' },
+      ],
+    },
+  ];
+
+  test('practises a weak item in its second part', () => {
+    const items = [createWeakItem(2)];
+
+    expect(
+      drawQuestionIds(items, { getOpenQuestions: getPairQuestions }),
+    ).toEqual(['pairs/a']);
+  });
+
+  test('is asked once when both parts are weak', () => {
+    const items = [createWeakItem(1), createWeakItem(2)];
+
+    expect(
+      drawQuestionIds(items, { getOpenQuestions: getPairQuestions }),
+    ).toEqual(['pairs/a']);
+  });
+});

@@ -32,6 +32,7 @@ function createTrainQuestion({ wordId, distractors, gapIndex, hasGapGuide }) {
   const hasOneGap = gapIndex !== undefined;
   const gapIndexes = hasOneGap ? [gapIndex] : range(parts.length);
   const slots = createSlots(parts, gapIndexes);
+  const gapItems = listGaps(slots).map(({ id }) => createCharacterItem(id));
   return {
     ...(hasOneGap ? PROMPTS.oneGap : PROMPTS.allGaps),
     key: wordId,
@@ -43,7 +44,8 @@ function createTrainQuestion({ wordId, distractors, gapIndex, hasGapGuide }) {
       ...Array.from(distractors, char => createCharacterChoice(char)),
     ],
     answer: createSlotAnswer(slots, 'equals'),
-    learningItem: createCharacterItem(listGaps(slots)[0].id),
+    learningItem: gapItems[0],
+    ...(!hasOneGap && { partLearningItems: gapItems }),
     successAudio: [...parts.map(({ audio }) => audio), chineseAudio],
     celebrationMs: 3400,
   };

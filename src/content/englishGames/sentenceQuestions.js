@@ -137,6 +137,9 @@ export function createSentenceQuestions({
       ),
     );
     const answerIds = Object.keys(zoneIdsByPiece);
+    const partLearningItems = Object.fromEntries(
+      answerIds.map(id => [id, createWordItem(parsePieceId(id).wordId)]),
+    );
     return {
       key: notations[index].replace(/\W+/g, '-'),
       prompt,
@@ -158,7 +161,8 @@ export function createSentenceQuestions({
         ),
       },
       answer: { rule: 'equals', value: zoneIdsByPiece },
-      learningItem: createWordItem(parsePieceId(answerIds[0]).wordId),
+      learningItem: partLearningItems[answerIds[0]],
+      partLearningItems,
       successAudio: audio,
     };
   });

@@ -118,7 +118,7 @@ const COURSES = {
   },
 };
 
-/** The entries take turns to be the first pair, whose learning item a miss feeds. */
+/** The entries take turns to be the first pair, so that a stage asks about all of them. */
 function createQuestions({ classLevel, stage, random }) {
   const {
     entriesByStage,
@@ -162,6 +162,9 @@ function createQuestions({ classLevel, stage, random }) {
       successAudio: shuffledPairs.map(({ audio }) => audio),
       celebrationMs: 3000,
       learningItem: pairs[0].learningItem,
+      partLearningItems: Object.fromEntries(
+        pairs.map(({ choice, learningItem }) => [choice.id, learningItem]),
+      ),
     };
   });
 }

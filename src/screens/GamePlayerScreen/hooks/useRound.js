@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { createAttempt } from '../../../domain/attempts';
 import { scoreRound } from '../../../domain/scoring';
 import { useServices } from '../../../hooks/useServices';
 import { recordAttempt, recordSession } from '../../../state/progressSlices';
 import { selectActiveProfileId } from '../../../state/selectors/profileSelectors';
+import { selectWeakItems } from '../../../state/selectors/progressSelectors';
 
 /** After a miss, further answers within this time are the same touch: a second finger or a bounce. */
 const MISS_DEBOUNCE_MS = 500;
@@ -21,7 +22,7 @@ const QUESTION_START = {
  * the last right answer, so leaving during the celebration loses nothing.
  */
 export function useRound({ questions, contentId }) {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const profileId = useSelector(selectActiveProfileId);
   const { getTime } = useServices();
   const [round, setRound] = useState(() => ({
@@ -64,6 +65,7 @@ export function useRound({ questions, contentId }) {
       response,
       missCount,
       isAudioMissing,
+      weakItems: selectWeakItems(getState()),
       at,
     });
     dispatch(recordAttempt({ profileId, ...attempt }));
