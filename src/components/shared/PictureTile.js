@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, TILE_COLORS, TONES } from '../../config/theme';
-import { AppText } from './AppText';
+import { AppText, CHINESE_PATTERN } from './AppText';
 import { Badge } from './Badge';
 import { Illustration } from './Illustration';
 import { RaisedButton } from './RaisedButton';
@@ -9,7 +9,7 @@ import { StarRow } from './StarRow';
 
 export const TILE_ASPECT_RATIO = 1.1;
 const REFERENCE_WIDTH = 136;
-const LONG_TITLE_LENGTH = 12;
+const TITLE_SIZES = { chinese: 18, latin: 15.5 };
 const NEXT_TONE = { face: COLORS.surface, edge: TONES.accent.edge };
 
 /**
@@ -34,7 +34,8 @@ export function PictureTile({
   const isNext = badge === 'next';
   const starsInset = badge ? 30 * scale : 0;
   const groundColor = TILE_COLORS[colorIndex % TILE_COLORS.length];
-  const titleSize = title.length > LONG_TITLE_LENGTH ? 14.5 : 18;
+  const titleSize =
+    TITLE_SIZES[CHINESE_PATTERN.test(title) ? 'chinese' : 'latin'];
   const label = [
     title,
     caption,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clamp from 'lodash/clamp';
 import sumBy from 'lodash/sumBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,18 +14,24 @@ import { COLORS, RADII, SHADOW, TOUCH_TARGETS } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
 import { selectHasWriteFailed } from '../../../state/selectors/appSelectors';
 
-const NICKNAME_FONT_SIZE = 19;
+const NICKNAME_FONT_SIZES = { minimum: 14, maximum: 19 };
 const LATIN_WIDTH_RATIO = 0.55;
 /** The avatar, the star total, the parent button and their gaps, on a phone. */
 const FIXED_WIDTH = 240;
 
-function estimateNicknameWidth(nickname) {
+/** Returns the font size at which `nickname` best fits `width` points. */
+function fitNicknameSize(nickname, width) {
   const getWidthRatio = character =>
     /[ -~]/.test(character) ? LATIN_WIDTH_RATIO : 1;
-  return NICKNAME_FONT_SIZE * sumBy(Array.from(nickname), getWidthRatio);
+  const { minimum, maximum } = NICKNAME_FONT_SIZES;
+  return clamp(
+    width / sumBy(Array.from(nickname), getWidthRatio),
+    minimum,
+    maximum,
+  );
 }
 
-/** A nickname too long for `width` is left to Dino's greeting, which wraps it. */
+/** A nickname too long for `width` shrinks and is then truncated; Dino's greeting shows it whole. */
 export function HomeHeader({ profile, width }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -32,8 +39,10 @@ export function HomeHeader({ profile, width }) {
   const hasWriteFailed = useSelector(selectHasWriteFailed);
   const size = TOUCH_TARGETS.child * uiScale;
   const className = t(`classes.${profile.classLevel}`);
-  const isNicknameShown =
-    FIXED_WIDTH + estimateNicknameWidth(profile.nickname) <= width / uiScale;
+  const nicknameSize = fitNicknameSize(
+    profile.nickname,
+    width / uiScale - FIXED_WIDTH,
+  );
   return (
     <View style={styles.header}>
       <View
@@ -44,18 +53,12 @@ export function HomeHeader({ profile, width }) {
       >
         <Illustration id={profile.avatarId} size={size - 12} />
         <View style={styles.names}>
-          {isNicknameShown && (
-            <AppText
-              isBold
-              size={NICKNAME_FONT_SIZE * uiScale}
-              numberOfLines={1}
-            >
-              {profile.nickname}
-            </AppText>
-          )}
+          <AppText isBold size={nicknameSize * uiScale} numberOfLines={1}>
+            {profile.nickname}
+          </AppText>
           <AppText
             isBold
-            size={15 * uiScale}
+            size={NICKNAME_FONT_SIZES.minimum * uiScale}
             color={COLORS.colorPrimary}
             numberOfLines={1}
           >
