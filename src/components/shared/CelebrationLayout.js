@@ -5,7 +5,7 @@ import { useAudio, useSpeechOnFocus } from '../../hooks/useAudio';
 import { ChildScreenLayout } from './ChildScreenLayout';
 import { Confetti } from './Confetti';
 
-/** The end screen of a toy: `children` under confetti, with a fanfare and the spoken `clip`. */
+/** The end screen of a toy: `children` in front of confetti, with a fanfare and the spoken `clip`. */
 export function CelebrationLayout({ clip, children, ...layoutProps }) {
   const { playEffect } = useAudio();
   useSpeechOnFocus(clip);
@@ -15,8 +15,8 @@ export function CelebrationLayout({ clip, children, ...layoutProps }) {
 
   return (
     <ChildScreenLayout {...layoutProps}>
-      <View style={styles.content}>{children}</View>
       <Confetti />
+      <View style={styles.content}>{children}</View>
     </ChildScreenLayout>
   );
 }

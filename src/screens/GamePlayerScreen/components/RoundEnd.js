@@ -8,7 +8,7 @@ import { Confetti } from '../../../components/shared/Confetti';
 import { Dino } from '../../../components/shared/Dino';
 import { LightStatusBar } from '../../../components/shared/LightStatusBar';
 import { ReplayButton } from '../../../components/shared/ReplayButton';
-import { COLORS, TONES } from '../../../config/theme';
+import { COLORS, RADII, SCREEN_MARGIN, TONES } from '../../../config/theme';
 import { ROUND_END_CLIPS, SPEECH } from '../../../content/sounds';
 import { STICKER_SPEECH, getSticker } from '../../../content/stickers';
 import { useSpeechOnFocus } from '../../../hooks/useAudio';
@@ -48,7 +48,16 @@ export function RoundEnd({ stars, ladderEvent, onReplay }) {
       {isComplete && <Confetti />}
       <View style={[styles.sky, { paddingTop: insets.top + 24 * scale }]}>
         <EarnedStars stars={stars} shownCount={shownCount} size={132 * scale} />
-        <View style={styles.titles}>
+        <View
+          style={[
+            styles.titles,
+            {
+              borderRadius: RADII.childCard * scale,
+              paddingHorizontal: 26 * scale,
+              paddingVertical: 12 * scale,
+            },
+          ]}
+        >
           <AppText
             role="heading"
             isBold
@@ -97,7 +106,11 @@ export function RoundEnd({ stars, ladderEvent, onReplay }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: COLORS.colorPrimary },
   sky: { height: '75%', alignItems: 'center', justifyContent: 'space-between' },
-  titles: { paddingHorizontal: 16 },
+  // Opaque, so that the confetti passes behind the text.
+  titles: {
+    marginHorizontal: SCREEN_MARGIN,
+    backgroundColor: COLORS.colorPrimaryDark,
+  },
   prize: { flexDirection: 'row', alignItems: 'center' },
   lawn: {
     flex: 1,

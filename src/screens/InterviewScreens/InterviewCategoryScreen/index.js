@@ -51,6 +51,7 @@ export function InterviewCategoryScreen({ route }) {
   if (isFinished) {
     return (
       <InterviewRoom title={getText(item.title)}>
+        <Confetti />
         <TeacherMessage
           testID="category-end"
           pose="waving"
@@ -64,7 +65,6 @@ export function InterviewCategoryScreen({ route }) {
             onPress={() => setIsFinished(false)}
           />
         </TeacherMessage>
-        <Confetti />
       </InterviewRoom>
     );
   }
