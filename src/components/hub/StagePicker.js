@@ -1,6 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { FONT_SIZES, TONES, TOUCH_TARGETS } from '../../config/theme';
+import {
+  COLORS,
+  FONT_SIZES,
+  RADII,
+  TONES,
+  TOUCH_TARGETS,
+} from '../../config/theme';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocalizedText } from '../../hooks/useLocalizedText';
@@ -34,7 +40,7 @@ function StageButton({ stage, isNext, onPress }) {
       <AppText isBold size={FONT_SIZES.prompt * uiScale}>
         {item.order}
       </AppText>
-      <StarRow stars={stars} size={22 * uiScale} />
+      <StarRow stars={stars} size={22 * uiScale} style={styles.stars} />
     </RaisedButton>
   );
 }
@@ -107,6 +113,12 @@ const styles = StyleSheet.create({
   heading: { alignItems: 'center' },
   stages: { flexDirection: 'row', gap: 12 },
   stage: { flex: 1 },
+  stars: {
+    paddingHorizontal: 3,
+    paddingVertical: 2,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.surface,
+  },
   actions: {
     flexDirection: 'row',
     alignItems: 'center',

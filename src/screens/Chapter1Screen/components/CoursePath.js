@@ -39,7 +39,7 @@ export function CoursePath({ summaries, bottomPadding, onSelect }) {
     top: nextStop.center.y - dinoSize * 0.56,
   };
 
-  const openingOffset = Math.max(0, nextStop.y - tileHeight);
+  const openingOffset = Math.max(0, nextStop.y - tileHeight * 1.12);
   const isInOpeningView = ({ y }) =>
     y + tileHeight > Math.min(openingOffset, height - windowHeight) &&
     y < openingOffset + windowHeight - tileHeight;

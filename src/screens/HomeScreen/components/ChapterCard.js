@@ -17,6 +17,7 @@ import { useLocalizedText } from '../../../hooks/useLocalizedText';
 
 const ART_ASPECT_RATIO = 360 / 150;
 const BORDER_WIDTH = 4;
+const MINIMUM_SCALE = 0.82;
 const EDGE_COLORS = {
   1: PALETTE.yellow700,
   2: PALETTE.pink700,
@@ -27,8 +28,8 @@ export function ChapterCard({ chapter, width, height, onPress }) {
   const { language, getText, getSubtitle } = useLocalizedText();
   const innerHeight = height - EDGE_HEIGHT - 2 * BORDER_WIDTH;
   const artHeight = Math.min(innerHeight, width / ART_ASPECT_RATIO);
-  const scale = Math.min(width / 358, height / 128);
-  const playSize = Math.min(64 * scale, innerHeight - 68 * scale);
+  const scale = Math.max(MINIMUM_SCALE, Math.min(width / 358, height / 128));
+  const playSize = Math.min(64 * scale, innerHeight - 62 * scale);
   return (
     <RaisedButton
       testID={`chapter-card-${chapter.number}`}

@@ -11,7 +11,7 @@ export function EmptySlot({ isNext, guideCharacter }) {
   return (
     <View style={[styles.slot, edgeStyle, isNext && styles.next]}>
       {guideCharacter ? (
-        <KaiText size={48 * scale} color={PALETTE.brown200}>
+        <KaiText size={48 * scale} color={PALETTE.brown500}>
           {guideCharacter}
         </KaiText>
       ) : (
