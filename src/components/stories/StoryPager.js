@@ -20,8 +20,9 @@ import { useAudio } from '../../hooks/useAudio';
 import { useLayout } from '../../hooks/useLayout';
 import { BackButton } from '../shared/BackButton';
 import { Gradient } from '../shared/Gradient';
+import { PageControls } from '../shared/PageControls';
 import { SpeakerButton } from '../shared/SpeakerButton';
-import { PageControls } from './PageControls';
+import { FootprintTrail } from './FootprintTrail';
 import { StoryPicture } from './StoryPicture';
 
 // Above the distance that TapTarget allows, so that a sliding tap on a word stays a tap.
@@ -123,7 +124,9 @@ export function StoryPager({
         finishIcon={finishIcon}
         finishLabel={finishLabel}
         onTurn={turnPage}
-      />
+      >
+        <FootprintTrail pageIndex={pageIndex} pageCount={pages.length} />
+      </PageControls>
       <Gradient
         colors={STATUS_BAR_SCRIM_COLORS}
         style={[

@@ -3,12 +3,18 @@ import { useTranslation } from 'react-i18next';
 import useLatestCallback from 'use-latest-callback';
 import { WordDialog } from '../../../../components/phonics/WordDialog';
 import { ChildScreenLayout } from '../../../../components/shared/ChildScreenLayout';
+import { IconButton } from '../../../../components/shared/IconButton';
+import { PageControls } from '../../../../components/shared/PageControls';
+import { SpeakerButton } from '../../../../components/shared/SpeakerButton';
+import { TOUCH_TARGETS } from '../../../../config/theme';
 import { EFFECTS } from '../../../../content/sounds';
 import { useAudio } from '../../../../hooks/useAudio';
+import { useLayout } from '../../../../hooks/useLayout';
 import { CardCarousel } from './CardCarousel';
-import { DeckControls } from './DeckControls';
 import { LockedCard } from './LockedCard';
 import { WordCard } from './WordCard';
+
+const MAXIMUM_CONTROLS_WIDTH = 362;
 
 /**
  * The card at `cardIndex` and its controls. `cardCount` excludes the locked
@@ -24,10 +30,12 @@ export function DeckView({
   onLockedPress,
 }) {
   const { t } = useTranslation();
+  const { uiScale, isCompact } = useLayout();
   const { speakClips, playEffect } = useAudio();
   const [isFlipped, setIsFlipped] = useState(false);
   const [dialogWord, setDialogWord] = useState(null);
   const { word } = cards[cardIndex];
+  const buttonSize = TOUCH_TARGETS.child * uiScale;
 
   useEffect(() => {
     const introAudio = cardIndex === 0 && titleAudio;
@@ -79,13 +87,30 @@ export function DeckView({
         renderCard={renderCard}
         onTurn={turnCard}
       />
-      <DeckControls
-        word={word}
-        isFirstCard={cardIndex === 0}
-        isLastCard={cardIndex === cards.length - 1}
+      <PageControls
+        testIDSuffix="card"
+        pageIndex={cardIndex}
+        pageCount={cards.length}
+        finishLabel={t('flashcards.finish')}
+        style={{
+          maxWidth: MAXIMUM_CONTROLS_WIDTH * uiScale,
+          marginBottom: isCompact ? 0 : 12,
+        }}
         onTurn={turnCard}
-        onFlip={flipCard}
-      />
+      >
+        {word && (
+          <>
+            <SpeakerButton clips={word.chineseAudio} size={buttonSize} />
+            <IconButton
+              testID="flip-card"
+              icon="icon_flip_card"
+              label={t('flashcards.flip')}
+              size={buttonSize}
+              onPress={flipCard}
+            />
+          </>
+        )}
+      </PageControls>
       {dialogWord && (
         <WordDialog word={dialogWord} onClose={() => setDialogWord(null)} />
       )}
