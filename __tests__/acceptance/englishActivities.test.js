@@ -4,6 +4,7 @@ import {
   recordSampleSession,
 } from '../../dev/samples/sampleActions';
 import { ROUTES } from '../../src/config/routeNames';
+import { findQuestion } from '../../src/content/catalog';
 import { getClipKey } from '../../src/content/clips';
 import { getWord } from '../../src/content/vocabulary';
 import { createAudioService } from '../../src/services/AudioService/createAudioService';
@@ -135,6 +136,38 @@ describe('minimal pairs', () => {
     const wordKeys = spokenKeys.filter(key => key.startsWith('english'));
     expect(wordKeys.slice(0, 2).sort()).toEqual([mapKey, matKey]);
     expect(wordKeys.slice(2)).toEqual([mapKey]);
+  });
+
+  test('a picture is highlighted while it is named', async () => {
+    const { spokenKeys } = await openQuestion(PAIR_ID);
+
+    await waitUntil(() => screen.queryByTestId('named-mat'));
+
+    expect(spokenKeys.at(-1)).toBe(getClipKey(getWord('mat').englishAudio));
+  });
+
+  test('the introduction is the first clip spoken', async () => {
+    const { spokenKeys } = await openQuestion(PAIR_ID);
+
+    expect(spokenKeys).toEqual([
+      getClipKey(findQuestion(PAIR_ID).introductionAudio),
+    ]);
+  });
+
+  test('a tap during the introduction skips to the prompt', async () => {
+    const { spokenKeys } = await openQuestion(PAIR_ID);
+
+    const { promptAudio } = await revealQuestion();
+
+    expect(spokenKeys.at(-1)).toBe(getClipKey(promptAudio));
+  });
+
+  test('the speaker repeats the prompt without the introduction', async () => {
+    const { spokenKeys } = await playQuestion(PAIR_ID, ['speaker']);
+
+    expect(spokenKeys.at(-1)).toBe(
+      getClipKey(findQuestion(PAIR_ID).promptAudio),
+    );
   });
 
   test('a miss marks the sound as weak and stores the chosen word', async () => {
