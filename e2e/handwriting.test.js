@@ -76,6 +76,26 @@ test('the line follows the finger before it lifts', async () => {
   expect(await ink.getAttribute('d')).toMatch(/^M200 500L/);
 });
 
+test('a stroke is written while a palm rests on the pad', async () => {
+  const page = await openPad('HandwritingPad', '十');
+  const [palm, ...points] = await convertPoints(page, [
+    [900, 950],
+    ...getStrokeData('十').medians[0],
+  ]);
+  const [start, ...rest] = points.map(point => ({ ...point, id: 1 }));
+  const palmTouch = { ...palm, id: 0 };
+
+  await dispatchTouch(page, 'touchStart', [palmTouch]);
+  await dispatchTouch(page, 'touchStart', [palmTouch, start]);
+  for (const fingerTouch of rest) {
+    await dispatchTouch(page, 'touchMove', [palmTouch, fingerTouch]);
+  }
+  await dispatchTouch(page, 'touchEnd', [rest.at(-1)]);
+
+  await page.getByLabel(/已寫 1 筆/).waitFor();
+  expect(await getStrokeProgress(page)).toBe('共 2 筆，已寫 1 筆');
+});
+
 test('a stroke drawn backwards is shown again and not counted', async () => {
   const page = await openPad('HandwritingPad', '十');
 

@@ -13,6 +13,7 @@ import { createFruitRows } from '../../src/domain/harbourRace';
 import { createSeededRandom } from '../../src/utils/random';
 import { pressTestId, setAppState, waitUntil } from '../support/actions';
 import { advanceTime, readStoredState, renderApp } from '../support/renderApp';
+import { restPalm, touchGesture } from '../support/touchGesture';
 
 const listCards = () => screen.getAllByTestId(/^card-/);
 const countClosedCards = () => screen.queryAllByLabelText(/^Card \d+$/).length;
@@ -178,6 +179,27 @@ describe('racing', () => {
     const { spokenKeys } = await startRace();
     await waitUntil(() => screen.queryByTestId('fruit-basket'));
     expect(spokenKeys.at(-1)).toBe(getClipKey(FIRST_ROW.word.chineseAudio));
+  });
+
+  test('a finger steers away from the lane of a resting palm', async () => {
+    await renderApp({ routeName: ROUTES.racing, params: { optionId: 'taxi' } });
+
+    await restPalm('steering-gesture', { x: 5000, y: 700 }, () =>
+      touchGesture('steering-gesture', [{ x: 0, y: 700 }]),
+    );
+    await advanceTime(500);
+
+    expect(getMotion('vehicle')[0].translateX).toBeLessThan(0);
+  });
+
+  test('a touch on the road shows a ripple', async () => {
+    await renderApp({ routeName: ROUTES.racing, params: { optionId: 'taxi' } });
+
+    await touchGesture('steering-gesture', [{ x: 200, y: 700 }]);
+
+    expect(
+      getAnimatedStyle(screen.getByTestId('touch-ripple')).opacity,
+    ).toBeGreaterThan(0);
   });
 
   test('the race waits in the background', async () => {

@@ -12,7 +12,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../support/renderApp';
-import { touchGesture } from '../support/touchGesture';
+import { restPalm, touchGesture } from '../support/touchGesture';
 
 const TRAM = { routeName: ROUTES.colouring, params: { pageId: 'tram' } };
 
@@ -29,6 +29,14 @@ test('a filled region survives a restart, for that profile only', async () => {
   expect((await readStoredState(services)).colourings).toEqual({
     mei: { tram: { sky: 'blue' } },
   });
+});
+
+test('a finger fills a region while a palm rests on the page', async () => {
+  const services = await renderApp(TRAM);
+
+  await restPalm('colouring-gesture', { x: 200, y: 200 }, touchSky);
+
+  expect((await readStoredState(services)).colourings.mei.tram.sky).toBe('red');
 });
 
 test('undo restores the previous colour', async () => {

@@ -7,7 +7,7 @@ import { DRAWING_TOY } from '../../src/content/playZone/artToys';
 import { MAXIMUM_POINT_COUNT, decodeMarks } from '../../src/domain/drawing';
 import { answerParentGate, pressTestId } from '../support/actions';
 import { advanceTime, relaunchApp, renderApp } from '../support/renderApp';
-import { touchGesture } from '../support/touchGesture';
+import { restPalm, touchGesture } from '../support/touchGesture';
 
 const GALLERY = { routeName: ROUTES.drawingGallery };
 const FIRST_DRAWING = { routeName: ROUTES.drawing, params: { drawingId: 1 } };
@@ -66,6 +66,16 @@ test('brushes, the eraser and stamps each store their own mark', async () => {
     { colorId: 'red', width: 10 },
     { colorId: 'white', width: 80 },
     { stampId: 'star' },
+  ]);
+});
+
+test('a finger draws beside a resting palm, which leaves no mark', async () => {
+  const services = await renderApp(FIRST_DRAWING);
+
+  await restPalm('drawing-gesture', { x: 250, y: 250 }, drawStroke);
+
+  expect(getStoredMarks(services).map(({ points }) => points.length)).toEqual([
+    LINE.length,
   ]);
 });
 

@@ -1,9 +1,4 @@
-import { act, screen, within } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from 'react-native-gesture-handler/jest-utils';
+import { screen, within } from '@testing-library/react-native';
 import { BOX_SIZE } from '../../src/components/tracing/GlyphSvg';
 import { InkLayer } from '../../src/components/tracing/InkLayer';
 import { FONTS } from '../../src/config/fonts';
@@ -28,6 +23,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../support/renderApp';
+import { restPalm, touchGesture } from '../support/touchGesture';
 
 const NUMBERS_ROUTE = {
   routeName: ROUTES.handwritingPad,
@@ -50,15 +46,10 @@ const queryCardText = text =>
 async function drawStrokes(strokes) {
   for (const points of strokes) {
     const scale = screen.UNSAFE_getByType(InkLayer).props.size / BOX_SIZE;
-    const events = points.map(([x, y]) => ({ x: x * scale, y: y * scale }));
-    act(() =>
-      fireGestureHandler(getByGestureTestId('tracing-gesture'), [
-        { ...events[0], state: State.BEGAN },
-        ...events.map(event => ({ ...event, state: State.ACTIVE })),
-        { ...events.at(-1), state: State.END },
-      ]),
+    await touchGesture(
+      'tracing-gesture',
+      points.map(([x, y]) => ({ x: x * scale, y: y * scale })),
     );
-    await advanceTime(1);
   }
 }
 
@@ -122,6 +113,17 @@ test('the first dot of 火 drawn backwards three times is completed with assista
 
   expect(screen.getByLabelText('Strokes written: 1 of 4')).toBeVisible();
   expect(await readStoredState(services)).toEqual(stateBefore);
+});
+
+test('a stroke beside a resting palm counts, and the palm is not a miss', async () => {
+  await openCharacters('三');
+
+  await restPalm('tracing-gesture', { x: 280, y: 300 }, () =>
+    drawStrokes([getStrokeData('三').medians[0]]),
+  );
+
+  expect(screen.getByLabelText('Strokes written: 1 of 3')).toBeVisible();
+  expect(screen.getByTestId('pad-tracing')).toBeVisible();
 });
 
 test('the second pass has no stroke cue until a miss', async () => {

@@ -1,5 +1,8 @@
 /* A polyline is a list of one or more points, each `[x, y]`. */
 
+/** SVG path data that draws nothing, for an animated path with no points yet. */
+export const EMPTY_PATH = 'M0 0';
+
 /** Returns SVG path data. A single point gives a dot under a round line cap. */
 export function formatPolyline(points) {
   'worklet';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedProps,
   useSharedValue,
@@ -8,12 +8,13 @@ import Animated, {
 import { Path } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 import { PALETTE } from '../../config/theme';
-import { formatPolyline } from '../../utils/polylines';
+import { useStrokeGesture } from '../../hooks/useStrokeGesture';
+import { EMPTY_PATH, formatPolyline } from '../../utils/polylines';
 import { BOX_SIZE, GlyphSvg, ROUND_LINE } from './GlyphSvg';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-const INK_WIDTH = 44;
+const INK_PROPS = { ...ROUND_LINE, stroke: PALETTE.blue700, strokeWidth: 44 };
 const FADE_DURATION_MS = 350;
 
 /**
@@ -21,8 +22,8 @@ const FADE_DURATION_MS = 350;
  * `onTouch()` when the finger lands and `onStroke(points)`, in box units, when it lifts.
  */
 export function InkLayer({ size, label, isEnabled, onTouch, onStroke }) {
-  const points = useSharedValue([[0, 0]]);
-  const opacity = useSharedValue(0);
+  const endedPath = useSharedValue(EMPTY_PATH);
+  const endedOpacity = useSharedValue(0);
 
   const getBoxPoint = ({ x, y }) => {
     'worklet';
@@ -32,36 +33,34 @@ export function InkLayer({ size, label, isEnabled, onTouch, onStroke }) {
     ];
   };
 
-  const pan = usePanGesture({
+  const { gesture, strokes } = useStrokeGesture({
     testID: 'tracing-gesture',
-    enabled: isEnabled,
-    minDistance: 0,
-    maxPointers: 1,
-    onBegin: event => {
+    isEnabled,
+    getPoint: getBoxPoint,
+    onStrokeStart: () => {
       'worklet';
-      points.set([getBoxPoint(event)]);
-      opacity.set(1);
       scheduleOnRN(onTouch);
     },
-    onUpdate: event => {
+    onStrokeEnd: points => {
       'worklet';
-      points.set([...points.get(), getBoxPoint(event)]);
-    },
-    // Unlike onDeactivate, this also runs after a tap, which writes the dot of i.
-    onFinalize: () => {
-      'worklet';
-      opacity.set(withTiming(0, { duration: FADE_DURATION_MS }));
-      scheduleOnRN(onStroke, points.get());
+      endedPath.set(formatPolyline(points));
+      endedOpacity.set(1);
+      endedOpacity.set(withTiming(0, { duration: FADE_DURATION_MS }));
+      scheduleOnRN(onStroke, points);
     },
   });
 
-  const animatedProps = useAnimatedProps(() => ({
-    d: formatPolyline(points.get()),
-    strokeOpacity: opacity.get(),
+  const liveProps = useAnimatedProps(() => {
+    const paths = strokes.get().map(({ points }) => formatPolyline(points));
+    return { d: paths.join('') || EMPTY_PATH };
+  });
+  const endedProps = useAnimatedProps(() => ({
+    d: endedPath.get(),
+    strokeOpacity: endedOpacity.get(),
   }));
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={gesture}>
       <View
         testID="tracing-pad"
         accessible
@@ -69,13 +68,8 @@ export function InkLayer({ size, label, isEnabled, onTouch, onStroke }) {
         style={StyleSheet.absoluteFill}
       >
         <GlyphSvg size={size} style={styles.ink}>
-          <AnimatedPath
-            {...ROUND_LINE}
-            testID="ink"
-            stroke={PALETTE.blue700}
-            strokeWidth={INK_WIDTH}
-            animatedProps={animatedProps}
-          />
+          <AnimatedPath {...INK_PROPS} animatedProps={endedProps} />
+          <AnimatedPath {...INK_PROPS} testID="ink" animatedProps={liveProps} />
         </GlyphSvg>
       </View>
     </GestureDetector>

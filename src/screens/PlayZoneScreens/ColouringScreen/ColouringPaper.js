@@ -5,6 +5,11 @@ import useLatestCallback from 'use-latest-callback';
 import { ColouringPage } from '../../../components/art/ColouringPage';
 import { getButtonAccessibilityProps } from '../../../components/shared/TapTarget';
 import {
+  TouchRipple,
+  useTouchRipple,
+} from '../../../components/shared/TouchRipple';
+import { CRAYON_COLORS } from '../../../config/crayonColors';
+import {
   PAGE_SIZE,
   findRegionId,
   getBlankRegionIds,
@@ -12,11 +17,12 @@ import {
 import { useLocalizedText } from '../../../hooks/useLocalizedText';
 
 /**
- * Calls `onPressRegion(regionId)` at touch-down, because small fingers slide.
- * A screen reader's activation picks the first blank region.
+ * Calls `onPressRegion(regionId)` at each touch-down, because small fingers
+ * slide and palms rest. A screen reader's activation picks the first blank region.
  */
-export function ColouringPaper({ page, fills, size, onPressRegion }) {
+export function ColouringPaper({ page, fills, size, colorId, onPressRegion }) {
   const { getText } = useLocalizedText();
+  const { ripple, startRipple } = useTouchRipple();
   const pressRegion = regionId => regionId && onPressRegion(regionId);
   const pressPoint = useLatestCallback(point =>
     pressRegion(findRegionId(page, point)),
@@ -24,8 +30,9 @@ export function ColouringPaper({ page, fills, size, onPressRegion }) {
   const scale = size / PAGE_SIZE;
   const touch = usePanGesture({
     testID: 'colouring-gesture',
-    onBegin: ({ x, y }) => {
+    onTouchesDown: ({ changedTouches: [{ x, y }] }) => {
       'worklet';
+      startRipple({ x, y });
       scheduleOnRN(pressPoint, { x: x / scale, y: y / scale });
     },
   });
@@ -39,6 +46,7 @@ export function ColouringPaper({ page, fills, size, onPressRegion }) {
         )}
       >
         <ColouringPage page={page} fills={fills} size={size} />
+        <TouchRipple ripple={ripple} color={CRAYON_COLORS[colorId]} />
       </View>
     </GestureDetector>
   );

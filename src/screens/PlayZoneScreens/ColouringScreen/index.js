@@ -73,6 +73,7 @@ export function ColouringScreen({ route }) {
         page={page}
         fills={fills}
         size={layout.paperWidth}
+        colorId={crayon.id}
         onPressRegion={colourRegion}
       />
     </Easel>

@@ -2,20 +2,18 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import Animated, {
+  Easing,
   interpolate,
   useAnimatedStyle,
   useSharedValue,
   withSpring,
+  withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { useTimeout } from '../../../../components/actionToys/useTimeout';
 import { getButtonAccessibilityProps } from '../../../../components/shared/TapTarget';
 import { GuideHand } from '../../../../components/stage/GuideHand';
-import {
-  useFadeStyle,
-  useTimedValue,
-} from '../../../../components/stage/motion';
 import { SparkleBurst } from '../../../../components/stage/SparkleBurst';
 import { StageImage } from '../../../../components/stage/StageImage';
 import { getBubblePosition, getBubbleSize } from '../../../../domain/bubblePop';
@@ -29,11 +27,11 @@ const SHELL_ILLUSTRATIONS = [
   'bubble_green',
 ];
 const INFLATE_SPRING = { duration: 600, dampingRatio: 0.55 };
-const BURST_DURATION_MS = 450;
+const BURST_TIMING = { duration: 450, easing: Easing.out(Easing.quad) };
 const POP_DURATION_MS = 1400;
 const WOBBLE_CYCLE_COUNT = 8;
 
-/** A drifting bubble that pops at touch-down. Each has its own gesture, so fingers do not compete. */
+/** A drifting bubble that pops at touch-down, on the UI thread. Each has its own gesture, so fingers do not compete. */
 export function Bubble({
   bubble,
   slotIndex,
@@ -48,25 +46,24 @@ export function Bubble({
   const size = getBubbleSize(field);
   const center = { x: size / 2, y: size / 2 };
   const inflation = useSharedValue(0);
-  const burst = useTimedValue(isPopped ? 1 : 0, BURST_DURATION_MS);
-  const shellStyle = useFadeStyle(isPopped ? 0 : 1, 80);
+  const burst = useSharedValue(0);
+  const hasBurst = useSharedValue(false);
 
   useEffect(() => {
     inflation.set(withSpring(isPopped ? 1.1 : 1, INFLATE_SPRING));
   }, [inflation, isPopped]);
   useTimeout(isPopped, POP_DURATION_MS, onPopEnd);
 
-  const handlePress = useLatestCallback(() => {
-    if (!isPopped) {
-      onPress();
-    }
-  });
-  const tap = useTapGesture({
-    onBegin: () => {
-      'worklet';
+  const handlePress = useLatestCallback(onPress);
+  const startBurst = () => {
+    'worklet';
+    if (!hasBurst.get()) {
+      hasBurst.set(true);
+      burst.set(withTiming(1, BURST_TIMING));
       scheduleOnRN(handlePress);
-    },
-  });
+    }
+  };
+  const tap = useTapGesture({ onBegin: startBurst });
 
   const driftStyle = useAnimatedStyle(() => {
     const { x, y } = getBubblePosition(slotIndex, cycle.get(), field);
@@ -81,6 +78,9 @@ export function Bubble({
       ],
     };
   });
+  const shellStyle = useAnimatedStyle(() => ({
+    opacity: hasBurst.get() ? 0 : 1,
+  }));
   const splashStyle = useAnimatedStyle(() => ({
     opacity: interpolate(burst.get(), [0, 0.05, 0.7, 1], [0, 1, 1, 0]),
     transform: [{ scale: 0.9 + 0.8 * burst.get() }],
@@ -95,7 +95,7 @@ export function Bubble({
   return (
     <GestureDetector gesture={tap}>
       <Animated.View
-        {...getButtonAccessibilityProps(getText(word.label), handlePress)}
+        {...getButtonAccessibilityProps(getText(word.label), startBurst)}
         testID={`${isPopped ? 'popped' : 'bubble'}-${id}`}
         style={[styles.bubble, { width: size, height: size }, driftStyle]}
       >

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
   useAnimatedProps,
   useSharedValue,
 } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
-import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
+import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import {
   MarkLayer,
@@ -17,25 +17,29 @@ import {
   getStrokeProps,
 } from '../../../../components/art/MarkLayer';
 import {
+  TouchRipple,
+  useTouchRipple,
+} from '../../../../components/shared/TouchRipple';
+import {
   MAXIMUM_POINT_COUNT,
   PAPER_HEIGHT,
   PAPER_WIDTH,
   formatStroke,
   getLayerRanges,
 } from '../../../../domain/drawing';
+import { useStrokeGesture } from '../../../../hooks/useStrokeGesture';
+import { EMPTY_PATH } from '../../../../utils/polylines';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
-const MINIMUM_POINT_DISTANCE = 5;
-const EMPTY_PATH = 'M0 0';
 
 /**
- * The paper. The stroke under the finger is drawn on the UI thread, in a layer
- * of its own. When the finger lifts, `onMark` gets `markStyle` plus `points`.
+ * The paper. The strokes under the fingers are drawn on the UI thread, in a layer
+ * of their own. When a finger lifts, `onMark` gets `markStyle` plus `points`.
  */
 export function DrawingPaper({ marks, width, markStyle, isDisabled, onMark }) {
   const { t } = useTranslation();
-  const points = useSharedValue([]);
-  const isTouching = useSharedValue(false);
+  const endedPath = useSharedValue('');
+  const { ripple, startRipple } = useTouchRipple();
   const isStamping = Boolean(markStyle.stampId);
   const scale = width / PAPER_WIDTH;
 
@@ -43,15 +47,10 @@ export function DrawingPaper({ marks, width, markStyle, isDisabled, onMark }) {
     onMark({ ...markStyle, points: markPoints }),
   );
 
-  // The live stroke stays until its mark is on screen, so that it never blinks.
+  // An ended stroke stays until its mark is on screen, so that it never blinks.
   useEffect(() => {
-    scheduleOnUI(() => {
-      'worklet';
-      if (!isTouching.get()) {
-        points.set([]);
-      }
-    });
-  }, [marks, isTouching, points]);
+    endedPath.set('');
+  }, [marks, endedPath]);
 
   const getPaperPoint = ({ x, y }) => {
     'worklet';
@@ -61,60 +60,38 @@ export function DrawingPaper({ marks, width, markStyle, isDisabled, onMark }) {
     ];
   };
 
-  const pan = usePanGesture({
+  const { gesture, strokes } = useStrokeGesture({
     testID: 'drawing-gesture',
-    enabled: !isDisabled,
-    minDistance: 0,
-    maxPointers: 1,
-    onBegin: event => {
+    isEnabled: !isDisabled,
+    maximumPointCount: MAXIMUM_POINT_COUNT,
+    getPoint: getPaperPoint,
+    onStrokeStart: touch => {
       'worklet';
       if (isStamping) {
-        scheduleOnRN(reportMark, [getPaperPoint(event)]);
-      } else {
-        isTouching.set(true);
-        points.set([getPaperPoint(event)]);
+        startRipple(touch);
+        scheduleOnRN(reportMark, [getPaperPoint(touch)]);
       }
     },
-    onUpdate: event => {
+    onStrokeEnd: points => {
       'worklet';
-      if (!isTouching.get()) {
-        return;
-      }
-      const stroke = points.get();
-      const last = stroke[stroke.length - 1];
-      const point = getPaperPoint(event);
-      if (
-        Math.hypot(point[0] - last[0], point[1] - last[1]) <
-        MINIMUM_POINT_DISTANCE
-      ) {
-        return;
-      }
-      if (stroke.length < MAXIMUM_POINT_COUNT) {
-        points.set([...stroke, point]);
-      } else {
-        scheduleOnRN(reportMark, stroke);
-        points.set([last, point]);
-      }
-    },
-    onFinalize: () => {
-      'worklet';
-      if (isTouching.get()) {
-        isTouching.set(false);
-        scheduleOnRN(reportMark, points.get());
+      if (!isStamping) {
+        endedPath.set(endedPath.get() + formatStroke(points));
+        scheduleOnRN(reportMark, points);
       }
     },
   });
 
-  const liveStrokeProps = useAnimatedProps(() => ({
-    d: points.get().length > 0 ? formatStroke(points.get()) : EMPTY_PATH,
-  }));
+  const liveStrokeProps = useAnimatedProps(() => {
+    const paths = strokes.get().map(({ points }) => formatStroke(points));
+    return { d: endedPath.get() + paths.join('') || EMPTY_PATH };
+  });
 
   const layers = getLayerRanges(marks.length).map((range, index) => (
     <MarkLayer key={index} marks={marks} {...range} />
   ));
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={gesture}>
       <View
         testID="drawing-paper"
         accessible
@@ -131,6 +108,7 @@ export function DrawingPaper({ marks, width, markStyle, isDisabled, onMark }) {
               {...getStrokeProps(markStyle)}
             />
           </PaperSvg>
+          <TouchRipple ripple={ripple} />
         </View>
       </View>
     </GestureDetector>

@@ -1,29 +1,71 @@
 import { useTranslation } from 'react-i18next';
-import { StageTouchArea } from '../../../../components/stage/StageTouchArea';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import {
+  TouchRipple,
+  useTouchRipple,
+} from '../../../../components/shared/TouchRipple';
+import { getNearestLane } from '../../../../domain/harbourRace';
 import { getRoadOffset } from '../roadProjection';
 
 const STEERING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** Steers to the lane under the finger. For screen readers it is a slider of three lanes. */
+/**
+ * A touch steers when it lands and when it crosses into another lane, so a
+ * resting palm does not hold the vehicle. For screen readers it is a slider of three lanes.
+ */
 export function SteeringArea({ road, driving: { lane, steerTo, endTouch } }) {
   const { t } = useTranslation();
-  const { width, height } = road;
+  const { ripple, startRipple } = useTouchRipple();
+  const lanesByTouchId = useSharedValue({});
+
+  const getTouchLane = touch => {
+    'worklet';
+    return getNearestLane(getRoadOffset(road, touch));
+  };
+  const steerToTouch = touch => {
+    'worklet';
+    const touchLane = getTouchLane(touch);
+    lanesByTouchId.set({ ...lanesByTouchId.get(), [touch.id]: touchLane });
+    steerTo(touchLane);
+  };
+
+  const pan = usePanGesture({
+    testID: 'steering-gesture',
+    minDistance: 0,
+    onTouchesDown: ({ changedTouches }) => {
+      'worklet';
+      changedTouches.forEach(touch => {
+        startRipple(touch);
+        steerToTouch(touch);
+      });
+    },
+    onTouchesMove: ({ changedTouches }) => {
+      'worklet';
+      changedTouches
+        .filter(touch => getTouchLane(touch) !== lanesByTouchId.get()[touch.id])
+        .forEach(steerToTouch);
+    },
+    onTouchesUp: endTouch,
+  });
+
   return (
-    <StageTouchArea
-      testID="road"
-      role="slider"
-      label={t('actionToys.racing.road')}
-      frame={{ x: 0, y: 0, width, height }}
-      accessibilityActions={STEERING_ACTIONS}
-      onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-        steerTo(lane.get() + (actionName === 'increment' ? 1 : -1));
-        endTouch();
-      }}
-      onTouchMove={point => {
-        'worklet';
-        steerTo(getRoadOffset(road, point));
-      }}
-      onTouchEnd={endTouch}
-    />
+    <GestureDetector gesture={pan}>
+      <View
+        testID="road"
+        accessible
+        role="slider"
+        aria-label={t('actionToys.racing.road')}
+        accessibilityActions={STEERING_ACTIONS}
+        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+          steerTo(lane.get() + (actionName === 'increment' ? 1 : -1));
+          endTouch();
+        }}
+        style={StyleSheet.absoluteFill}
+      >
+        <TouchRipple ripple={ripple} />
+      </View>
+    </GestureDetector>
   );
 }
