@@ -8,9 +8,9 @@ export const MAXIMUM_PAIR_COUNT = 8;
 export const PAIR_COUNT_BY_CLASS = { N: 2, K1: 3, K2: 6, K3: 8 };
 
 const MAXIMUM_COLUMN_COUNT = 4;
-const CARD_ASPECT_RATIO = 1.3;
-const CARD_GAP = 8;
-const MAXIMUM_CARD_WIDTH = 240;
+const CARD_ASPECT_RATIO = 1.45;
+const GAP_WIDTH_RATIO = 0.025;
+const MAXIMUM_CARD_WIDTH = 350;
 
 /** Deals `pairCount` of `words` twice: as a picture, and with the face `secondFace`. */
 export function createMemoryBoard({ words, pairCount, secondFace, random }) {
@@ -60,7 +60,12 @@ export function layOutCards(area, count) {
     columnCount => count % columnCount !== 1,
   );
   const grids = columnCounts.map(columnCount => {
-    const grid = { area, count, columnCount, gap: CARD_GAP };
+    const grid = {
+      area,
+      count,
+      columnCount,
+      gap: area.width * GAP_WIDTH_RATIO,
+    };
     const [cell] = layOutGrid(grid);
     const width = Math.min(cell.width, cell.height, MAXIMUM_CARD_WIDTH);
     return layOutGrid({

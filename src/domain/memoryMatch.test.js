@@ -82,6 +82,14 @@ test.each(range(2, 9))(
   },
 );
 
+test('two pairs cover most of a tablet', () => {
+  const area = { x: 0, y: 0, width: 784, height: 989 };
+  const [{ width, height }] = layOutCards(area, 4);
+  expect((4 * width * height) / (area.width * area.height)).toBeGreaterThan(
+    0.75,
+  );
+});
+
 test('no card is alone in its row on a tall phone', () => {
   const frames = layOutCards({ x: 0, y: 0, width: 366, height: 746 }, 16);
   expect(Object.values(countBy(frames, 'y'))).not.toContain(1);

@@ -18,7 +18,7 @@ import { COLORS, PALETTE, SHADOW } from '../../../../config/theme';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 
 const FLIP_DURATION_MS = 340;
-const PERSPECTIVE = 700;
+const PERSPECTIVE_WIDTH_RATIO = 5;
 const MINIMUM_JYUTPING_SIZE = 13;
 
 function CardFace({ card: { word, face }, width }) {
@@ -63,7 +63,7 @@ export function MemoryCard({
   // The card turns edge-on, swaps sides and turns back, so no side is mirrored.
   const turnStyle = useAnimatedStyle(() => ({
     transform: [
-      { perspective: PERSPECTIVE },
+      { perspective: PERSPECTIVE_WIDTH_RATIO * width },
       { rotateY: `${180 * (turn.get() - Math.round(turn.get()))}deg` },
     ],
   }));
