@@ -45,6 +45,18 @@ test('the answers appear even if the player never reports the end', async () => 
   expect(screen.queryByTestId('show-answers')).toBeNull();
 });
 
+test('a prompt that loads late still has its full duration', async () => {
+  const { audio } = await startGame();
+  const durationMs = audio.getDurationMs(getCurrentQuestion().promptAudio);
+  const player = screen.getByTestId('audio-speech');
+  await advanceTime(1000);
+
+  await act(async () => player.props.onLoad());
+  await advanceTime(durationMs);
+
+  expect(player).toBeOnTheScreen();
+});
+
 test('an answer in mid-prompt replaces the prompt with one other voice', async () => {
   const { audio } = await startGame();
   const { answer } = await revealQuestion();

@@ -28,6 +28,9 @@ export function AudioHost() {
           ignoreSilentSwitch="ignore"
           // On Android the channels would otherwise take audio focus from each other.
           disableFocus
+          // On iOS each clip would otherwise interrupt and resume other apps' audio.
+          mixWithOthers="mix"
+          onLoad={playback.onLoad}
           onEnd={playback.onEnd}
           onError={playback.onEnd}
           style={styles.player}

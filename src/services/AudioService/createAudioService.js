@@ -59,10 +59,20 @@ export function createAudioService(manifest) {
         playSpeechClip(clipIndex + 1);
       }
     });
-    activeSpeech.timeoutId = setTimeout(
-      playback.onEnd,
-      getDurationMs(clip) + END_TIMEOUT_MARGIN_MS,
-    );
+    const restartEndTimeout = () => {
+      clearTimeout(activeSpeech.timeoutId);
+      activeSpeech.timeoutId = setTimeout(
+        playback.onEnd,
+        getDurationMs(clip) + END_TIMEOUT_MARGIN_MS,
+      );
+    };
+    // A player that is slow to load would otherwise lose the end of its clip.
+    playback.onLoad = () => {
+      if (channels.speech === playback) {
+        restartEndTimeout();
+      }
+    };
+    restartEndTimeout();
     setChannel('speech', playback);
     onClipStart?.(clipIndex);
   }
