@@ -20,15 +20,15 @@ import { useStage } from '../../stage/StageContext';
 import { StageView } from '../../stage/StageView';
 import { WordButton } from './WordButton';
 
-const RADIO_FRAME = { x: 100, y: 0, width: 120, height: 120 };
+const RADIO_FRAME = { x: 103, y: 0, width: 114, height: 114 };
 const CARD_GRID = {
-  area: { x: 10, y: 132, width: 300, height: 180 },
+  area: { x: 10, y: 122, width: 300, height: 180 },
   gap: 16,
   maximumWidth: 142,
   maximumHeight: 180,
 };
 const CARD_FRAMES = layOutGrid({ ...CARD_GRID, count: 2 });
-const DETAILS_CENTER_Y = 350;
+const DETAILS_CENTER_Y = 344;
 const HALO_WIDTH = 14;
 
 /** Minimal-pair listening: tap the picture of the word that is heard. The response is its word id. */
@@ -88,7 +88,7 @@ export function ChooseHeardWord({ question, feedback, onAnswer }) {
           frame={createCenteredFrame(
             { x: centers[index].x, y: DETAILS_CENTER_Y },
             132,
-            52,
+            64,
           )}
         />
       ))}

@@ -26,7 +26,7 @@ export function WordButton({ word, frame, isIpaShown = false }) {
         faceStyle={styles.face}
         onPress={() => setIsOpen(true)}
       >
-        <Illustration id="word_magnifier" size={36 * scale} />
+        <Illustration id="word_magnifier" size={40 * scale} />
         {isIpaShown && (
           <AppText
             fontFamily={FONTS.taughtLatinBold}

@@ -17,7 +17,7 @@ import { WordButton } from '../WordButton';
 import { PictureBiscuit } from './PictureBiscuit';
 import { SoundSlide } from './SoundSlide';
 
-const DETAILS_FRAME = { x: 262, y: 6, width: 54, height: 54 };
+const DETAILS_FRAME = { x: 250, y: 4, width: 64, height: 66 };
 const DINO_ZONE = {
   id: 'dino',
   label: { zhHant: '小恐龍', en: 'Dino' },

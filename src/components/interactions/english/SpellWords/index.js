@@ -14,7 +14,7 @@ import { WordPicture } from '../WordPicture';
 import { BridgeScene } from './BridgeScene';
 
 const PICTURE_FRAME = { x: 102, y: 2, width: 116, height: 106 };
-const DETAILS_FRAME = { x: 24, y: 28, width: 56, height: 54 };
+const DETAILS_FRAME = { x: 20, y: 22, width: 64, height: 66 };
 const CONFIRM_CENTER = { x: 268, y: 55 };
 const BRIDGE_AREA = { x: 46, y: 166, width: 228, height: 66 };
 const TRAY_AREA = { x: 12, y: 262, width: 296, height: 116 };

@@ -15,7 +15,7 @@ import { WordPicture } from '../WordPicture';
 import { LetterKeyboard } from './LetterKeyboard';
 
 const PICTURE_FRAME = { x: 110, y: 2, width: 100, height: 90 };
-const DETAILS_FRAME = { x: 26, y: 20, width: 56, height: 54 };
+const DETAILS_FRAME = { x: 22, y: 14, width: 64, height: 66 };
 const CONFIRM_CENTER = { x: 266, y: 47 };
 const ANSWER_AREA = { x: 16, y: 99, width: 288, height: 58 };
 
