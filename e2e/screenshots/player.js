@@ -24,9 +24,9 @@ const showQuestion = (name, contentId, act, overrides) => ({
   },
 });
 
-const showEnd = (name, miss) => ({
+const showEnd = (name, miss, overrides) => ({
   name: `player-${name}`,
-  query: createQuestionQuery('count-objects.K1.1'),
+  query: createQuestionQuery('count-objects.K1.1', undefined, overrides),
   prepare: async page => {
     await playRound(page, { solve: tapRightChoice, miss });
     await page.waitForTimeout(1500);
@@ -80,4 +80,5 @@ module.exports = [
   }),
   showEnd('end-3-stars'),
   showEnd('end-1-star', tapWrongChoice),
+  showEnd('end-long-nickname', undefined, { sample: 'planWithSchoolWords' }),
 ];

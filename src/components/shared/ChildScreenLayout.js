@@ -14,9 +14,9 @@ import { Backdrop } from './Backdrop';
 const LONG_TITLE_LENGTH = 12;
 const PANEL_OVERLAP = 4;
 
-function ScreenTitle({ title, subtitle }) {
+function ScreenTitle({ title, subtitle, hasHeaderRight }) {
   const { uiScale, width } = useLayout();
-  const longTitleSize = width < 360 ? 17 : 20;
+  const longTitleSize = width < 360 && hasHeaderRight ? 17 : 20;
   const size = title.length > LONG_TITLE_LENGTH ? longTitleSize : 24;
   return (
     <View>
@@ -75,7 +75,11 @@ export function ChildScreenLayout({
             <BackButton size={TOUCH_TARGETS.child * uiScale} />
             <View style={styles.headerCenter}>
               {title ? (
-                <ScreenTitle title={title} subtitle={subtitle} />
+                <ScreenTitle
+                  title={title}
+                  subtitle={subtitle}
+                  hasHeaderRight={Boolean(headerRight)}
+                />
               ) : (
                 headerCenter
               )}

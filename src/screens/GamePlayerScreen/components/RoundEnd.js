@@ -87,7 +87,7 @@ export function RoundEnd({ stars, ladderEvent, onReplay }) {
           <EarnedSticker
             sticker={sticker}
             isShown={isComplete}
-            width={122 * scale}
+            width={Math.max(92, 122 * scale)}
           />
         </View>
       </View>
