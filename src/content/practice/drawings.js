@@ -2,8 +2,8 @@ import { layOutGrid } from '../../utils/frames';
 
 /*
  * A drawing is data that the `chooseDrawing` interaction renders to fit a box.
- * Its `type` is 'image', 'text', 'panel', 'gap', 'crop', 'clock' or 'group'.
- * A group has `width`, `height` and `parts`: drawings that have a `frame`.
+ * Its `type` is 'image', 'text', 'jyutping', 'panel', 'gap', 'crop', 'clock' or
+ * 'group'. A group has `width`, `height` and `parts`: drawings that have a `frame`.
  */
 
 export const STIMULUS_WIDTH = 288;
@@ -22,6 +22,14 @@ export function drawImage(illustration, effects) {
 
 export function drawChinese(chinese, jyutping) {
   return { type: 'text', chinese, jyutping };
+}
+
+/** The box height at which drawJyutping gives 12-unit text. */
+export const JYUTPING_HEIGHT = 15;
+
+/** Draws one line of Jyutping, sized by the height of its box alone. */
+export function drawJyutping(jyutping) {
+  return { type: 'jyutping', jyutping };
 }
 
 /** Draws letters, numerals or operators. */

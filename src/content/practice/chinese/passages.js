@@ -1,9 +1,19 @@
 import { createWordChoice } from '../../questionParts';
 import { createCardQuestion, definePrompt, splitIds } from '../cardQuestions';
-import { drawChinese, drawImage, drawStimulus, placePart } from '../drawings';
-import { drawTaughtText } from './taughtText';
+import {
+  JYUTPING_HEIGHT,
+  drawChinese,
+  drawImage,
+  drawJyutping,
+  drawStimulus,
+  placePart,
+} from '../drawings';
+import { getJyutping } from './taughtText';
 
-const CHARACTER_WIDTH = 38;
+const CHARACTER_WIDTH = 42;
+const FULL_STOP_WIDTH = 26;
+// Keeps a six-letter syllable from wrapping where a font size is rounded up.
+const JYUTPING_OVERHANG = 4;
 const LINE_HEIGHT = 66;
 
 // Two sentences; the question, written, in English and spoken; then the answer and two distractors.
@@ -32,16 +42,30 @@ const PASSAGES = [
 ];
 
 function placeSentence(sentence, lineIndex) {
-  const top = 78 + lineIndex * LINE_HEIGHT;
-  return [...Array.from(sentence, drawTaughtText), drawChinese('。')].map(
-    (drawing, index) =>
-      placePart(drawing, [
-        12 + index * CHARACTER_WIDTH,
+  const top = 70 + lineIndex * LINE_HEIGHT;
+  const getLeft = index => 8 + index * CHARACTER_WIDTH;
+  return [
+    ...Array.from(sentence).flatMap((character, index) => [
+      placePart(drawChinese(character), [
+        getLeft(index),
         top,
         CHARACTER_WIDTH,
         LINE_HEIGHT,
       ]),
-  );
+      placePart(drawJyutping(getJyutping(character)), [
+        getLeft(index) - JYUTPING_OVERHANG,
+        top + 56,
+        CHARACTER_WIDTH + 2 * JYUTPING_OVERHANG,
+        JYUTPING_HEIGHT,
+      ]),
+    ]),
+    placePart(drawChinese('。'), [
+      getLeft(sentence.length),
+      top,
+      FULL_STOP_WIDTH,
+      LINE_HEIGHT,
+    ]),
+  ];
 }
 
 export function createPassageQuestions() {

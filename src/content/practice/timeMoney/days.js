@@ -12,15 +12,17 @@ import {
   getCyclicItem,
   splitIds,
 } from '../cardQuestions';
-import { drawTaughtText } from '../chinese/taughtText';
+import { getJyutping } from '../chinese/taughtText';
 import {
   GAP,
+  JYUTPING_HEIGHT,
+  SHORT_STIMULUS_HEIGHT,
   drawCell,
   drawChinese,
   drawGroup,
   drawImage,
+  drawJyutping,
   drawLatin,
-  drawRow,
   drawStimulus,
   placeGrid,
   placePart,
@@ -90,12 +92,34 @@ export function createRoutineQuestions() {
   ];
 }
 
-function drawCalendarPage(heading, body) {
-  return drawGroup([
-    placePart(drawImage('calendar_page'), [0, 0, 100]),
-    placePart(heading, [20, 9, 60, 30]),
-    placePart(body, [12, 33, 76, 62]),
-  ]);
+// The face of the smallest card, so that a page is never scaled down.
+const PAGE_WIDTH = 82;
+const PAGE_HEIGHT = 98;
+
+/** Draws `text` under `heading` on a calendar page, with its Jyutping below the page. */
+function drawCalendarPage(heading, text) {
+  return drawGroup(
+    [
+      placePart(drawImage('calendar_page'), [0, 0, PAGE_WIDTH]),
+      placePart(heading, [16, 7, 50, 25]),
+      placePart(drawChinese(text), [7, 25, 68, 58]),
+      // Three syllables are slightly wider than the page.
+      placePart(drawJyutping(getJyutping(text)), [-7, 81, 96, JYUTPING_HEIGHT]),
+    ],
+    PAGE_WIDTH,
+    PAGE_HEIGHT,
+  );
+}
+
+function drawPageRow(pages) {
+  return drawStimulus(
+    placeGrid(pages, [8, 0, 272, SHORT_STIMULUS_HEIGHT], {
+      gap: 8,
+      maximumWidth: 116,
+      maximumHeight: pages.length > 2 ? 104 : 140,
+    }),
+    SHORT_STIMULUS_HEIGHT,
+  );
 }
 
 function createWeekdayChoice({ id, label, audio, chinese }) {
@@ -103,7 +127,7 @@ function createWeekdayChoice({ id, label, audio, chinese }) {
     id,
     label,
     audio,
-    drawing: drawCalendarPage(drawChinese('星期'), drawTaughtText(chinese)),
+    drawing: drawCalendarPage(drawChinese('星期'), chinese),
   };
 }
 
@@ -117,10 +141,7 @@ function createMonthChoice(name, index) {
     id: name.toLowerCase(),
     label: { zhHant, en: name },
     audio: createCantoneseClip(zhHant),
-    drawing: drawCalendarPage(
-      drawLatin(name.slice(0, 3)),
-      drawTaughtText(zhHant),
-    ),
+    drawing: drawCalendarPage(drawLatin(name.slice(0, 3)), zhHant),
   };
 }
 
@@ -141,7 +162,7 @@ function createCycleQuestion({ cycle, answerIndex, offsets, prompt }) {
       .map(offset => getPage(offset).id)
       .join('-')}`,
     targetAudio: offsets.length === 2 ? getPage(shownOffset).audio : undefined,
-    stimulus: drawRow(
+    stimulus: drawPageRow(
       offsets.map(offset => (offset === 0 ? GAP : getPage(offset).drawing)),
     ),
     hasSpeakers: true,

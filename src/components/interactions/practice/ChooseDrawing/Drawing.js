@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { FONTS } from '../../../../config/fonts';
 import { COLORS, PALETTE } from '../../../../config/theme';
 import { AppText } from '../../../shared/AppText';
 import { Illustration } from '../../../shared/Illustration';
@@ -14,6 +15,7 @@ const PANEL_COLORS = {
   yellow: PALETTE.yellow200,
 };
 const CROSSED_OUT_OPACITY = 0.7;
+const JYUTPING_FONT_RATIO = 0.8;
 
 const getCornerRadius = (width, height) => Math.min(width, height, 90) * 0.18;
 
@@ -50,6 +52,18 @@ function ImageDrawing({ drawing, width, height }) {
 
 function TextDrawing({ drawing, width, height }) {
   return <ChoiceFace choice={drawing} width={width} height={height} />;
+}
+
+function JyutpingDrawing({ drawing, height }) {
+  return (
+    <AppText
+      fontFamily={FONTS.taughtLatin}
+      color={COLORS.colorPrimary}
+      size={height * JYUTPING_FONT_RATIO}
+    >
+      {drawing.jyutping}
+    </AppText>
+  );
 }
 
 function PanelDrawing({ drawing, width, height }) {
@@ -135,6 +149,7 @@ function GroupDrawing({ drawing, width, height, filling }) {
 const COMPONENTS_BY_TYPE = {
   image: ImageDrawing,
   text: TextDrawing,
+  jyutping: JyutpingDrawing,
   panel: PanelDrawing,
   gap: GapDrawing,
   crop: CropDrawing,
