@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -40,16 +40,17 @@ const STATUS_BAR_SCRIM_RATIO = 1.6;
  * A whole picture-book screen: the page's picture, its text, Back, a read-to-me
  * speaker, footprints, and page turning by swipe or button.
  *
- * - `pages` is a list of `{ illustration, audio }`. `audio` is a clip or a list
- *   of clips, spoken when the page opens and when the speaker is tapped.
- * - `renderPage(page, { pageIndex, clipIndex })` returns what goes under the
- *   picture, which takes the remaining height. It is remounted on each turn.
- *   `clipIndex` is the index in `audio` of the clip being spoken, or null.
+ * - Each of `pages` has an `illustration` and an `audio` clip, which is spoken
+ *   when the page opens and when the speaker is tapped. `titleAudio` precedes
+ *   the first page's clip.
+ * - `renderPage(page)` returns what goes under the picture, which takes the
+ *   remaining height. It is remounted on each turn.
  * - `onFinish` is called on a turn past the last page, where the Next button
  *   shows `finishIcon` and is named `finishLabel`.
  */
 export function StoryPager({
   pages,
+  titleAudio,
   renderPage,
   finishIcon,
   finishLabel,
@@ -59,21 +60,18 @@ export function StoryPager({
   const { insets, uiScale } = useLayout();
   const { speakClips, playEffect } = useAudio();
   const [pageIndex, setPageIndex] = useState(0);
-  const [clipIndex, setClipIndex] = useState(null);
-  const readingCountRef = useRef(0);
   const dragOffset = useSharedValue(0);
   const page = pages[pageIndex];
+  const clips = useMemo(
+    () => [pageIndex === 0 && titleAudio, page.audio],
+    [page.audio, pageIndex, titleAudio],
+  );
 
-  const readPage = useCallback(() => {
-    const readingId = ++readingCountRef.current;
-    speakClips(page.audio, { onClipStart: setClipIndex }).then(() => {
-      // An interrupted reading resolves after its successor has started.
-      if (readingId === readingCountRef.current) {
-        setClipIndex(null);
-      }
-    });
-  }, [page.audio, speakClips]);
-  useFocusEffect(readPage);
+  useFocusEffect(
+    useCallback(() => {
+      speakClips(clips);
+    }, [clips, speakClips]),
+  );
 
   const turnPage = useLatestCallback(step => {
     const nextIndex = pageIndex + step;
@@ -113,9 +111,7 @@ export function StoryPager({
       <GestureDetector gesture={swipe}>
         <Animated.View testID="story-page" style={[styles.page, dragStyle]}>
           <StoryPicture illustration={page.illustration} />
-          <View key={pageIndex}>
-            {renderPage(page, { pageIndex, clipIndex })}
-          </View>
+          <View key={pageIndex}>{renderPage(page)}</View>
         </Animated.View>
       </GestureDetector>
       <PageControls
@@ -136,12 +132,7 @@ export function StoryPager({
       />
       <View style={[styles.header, { top: insets.top + 8 }]}>
         <BackButton size={buttonSize} />
-        <SpeakerButton
-          testID="read-page"
-          clips={page.audio}
-          size={buttonSize}
-          onPress={readPage}
-        />
+        <SpeakerButton testID="read-page" clips={clips} size={buttonSize} />
       </View>
     </View>
   );

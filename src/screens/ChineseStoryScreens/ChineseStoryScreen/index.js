@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CompletionLayout } from '../../../components/shelf/CompletionLayout';
 import { StoryPager } from '../../../components/stories/StoryPager';
@@ -8,21 +8,12 @@ import { useLocalizedText } from '../../../hooks/useLocalizedText';
 import { useRecordCompletion } from '../../../hooks/useRecordCompletion';
 import { PageText } from './components/PageText';
 
-/** Returns the pages for StoryPager. The title is spoken before the first one. */
-function listPagerPages({ titleAudio, pages }) {
-  return pages.map(({ illustration, audio }, index) => ({
-    illustration,
-    audio: index === 0 ? [titleAudio, audio] : audio,
-  }));
-}
-
 export function ChineseStoryScreen({ route }) {
   const { t } = useTranslation();
   const { getText } = useLocalizedText();
   const recordCompletion = useRecordCompletion();
   const [isFinished, setIsFinished] = useState(false);
   const story = findContentItem(route.params.contentId);
-  const pagerPages = useMemo(() => listPagerPages(story), [story]);
 
   const finishStory = () => {
     recordCompletion(story.id);
@@ -40,10 +31,9 @@ export function ChineseStoryScreen({ route }) {
   ) : (
     <StoryPager
       testID="chinese-story"
-      pages={pagerPages}
-      renderPage={(_page, { pageIndex }) => (
-        <PageText page={story.pages[pageIndex]} />
-      )}
+      pages={story.pages}
+      titleAudio={story.titleAudio}
+      renderPage={page => <PageText page={page} />}
       finishLabel={t('chineseStories.finish')}
       onFinish={finishStory}
     />

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StoryPager } from '../../../components/stories/StoryPager';
 import { ROUTES } from '../../../config/routeNames';
@@ -6,23 +5,10 @@ import { getStoryOfItem } from '../../../content/stories/english';
 import { useFocusedCallback } from '../../../hooks/useFocusedCallback';
 import { PageText } from './components/PageText';
 
-function getPagesWithSpokenTitle({
-  pages: [firstPage, ...otherPages],
-  titleAudio,
-}) {
-  return [
-    { ...firstPage, audio: [titleAudio, firstPage.audio] },
-    ...otherPages,
-  ];
-}
-
 export function StoryReaderScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { contentId } = route.params;
-  const pages = useMemo(
-    () => getPagesWithSpokenTitle(getStoryOfItem(contentId)),
-    [contentId],
-  );
+  const { pages, titleAudio } = getStoryOfItem(contentId);
 
   const openLesson = useFocusedCallback(() =>
     navigation.replace(ROUTES.soundLesson, { contentId }),
@@ -32,6 +18,7 @@ export function StoryReaderScreen({ navigation, route }) {
     <StoryPager
       testID="story-reader"
       pages={pages}
+      titleAudio={titleAudio}
       renderPage={page => <PageText page={page} />}
       finishIcon="icon_star"
       finishLabel={t('englishStories.openLesson')}
