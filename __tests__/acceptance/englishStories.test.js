@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import times from 'lodash/times';
 import { ROUTES } from '../../src/config/routeNames';
 import { createPhonemeClip, getClipKey } from '../../src/content/clips';
 import { ENGLISH_STORIES } from '../../src/content/stories/english/stories';
@@ -119,6 +120,17 @@ describe('sound lesson', () => {
     await pressTestId('blend-grapheme-2');
 
     expect(screen.getByTestId('next-step')).toBeDisabled();
+  });
+
+  test('activating the knob once for each grapheme blends the word', async () => {
+    await openDay1(ROUTES.soundLesson);
+    await openFirstBlend();
+
+    times(BLEND_TAPS.length, () =>
+      fireEvent(screen.getByTestId('blend-knob'), 'accessibilityAction'),
+    );
+
+    expect(screen.getByTestId('blended-picture')).toBeOnTheScreen();
   });
 
   test('the parent tip is shown on request', async () => {

@@ -22,9 +22,12 @@ import { GRAPHEME_CLIPS } from '../../content/phonics';
 import { useAudio } from '../../hooks/useAudio';
 import { useLayout } from '../../hooks/useLayout';
 import { Illustration } from '../shared/Illustration';
+import { getButtonAccessibilityProps } from '../shared/TapTarget';
 import { GraphemeTile } from './GraphemeTile';
 
 const GUIDE_DURATION_MS = 1800;
+const HELD_KNOB_SCALE = 1.1;
+const PRESS_TIMING = { duration: 80 };
 
 function SlideGuide({ distance, size }) {
   const progress = useSharedValue(0);
@@ -55,6 +58,7 @@ export function BlendSlider({ word, width, onBlend }) {
   const [activeIndex, setActiveIndex] = useState(null);
   const [playedCount, setPlayedCount] = useState(0);
   const knobOffset = useSharedValue(0);
+  const knobScale = useSharedValue(1);
   const dragStartOffset = useSharedValue(0);
   const draggedIndex = useSharedValue(-1);
   const knobSize = TOUCH_TARGETS.child * uiScale;
@@ -84,6 +88,13 @@ export function BlendSlider({ word, width, onBlend }) {
     playGrapheme(index, isInOrder);
   };
 
+  // A screen reader cannot drag, so each activation of the knob plays one grapheme.
+  const advanceKnob = () => {
+    const nextIndex =
+      activeIndex === null ? 0 : (activeIndex + 1) % graphemeCount;
+    tapGrapheme(Math.min(nextIndex, playedCount));
+  };
+
   const moveKnob = offset => {
     'worklet';
     knobOffset.set(clamp(offset, 0, travel));
@@ -100,6 +111,7 @@ export function BlendSlider({ word, width, onBlend }) {
     minDistance: 0,
     onBegin: () => {
       'worklet';
+      knobScale.set(withTiming(HELD_KNOB_SCALE, PRESS_TIMING));
       dragStartOffset.set(knobOffset.get());
       draggedIndex.set(-1);
       moveKnob(knobOffset.get());
@@ -110,6 +122,7 @@ export function BlendSlider({ word, width, onBlend }) {
     },
     onFinalize: () => {
       'worklet';
+      knobScale.set(withTiming(1, PRESS_TIMING));
       // After a whole word, Dino returns to the start for another slide.
       if (draggedIndex.get() === graphemeCount - 1) {
         knobOffset.set(withTiming(0));
@@ -117,7 +130,7 @@ export function BlendSlider({ word, width, onBlend }) {
     },
   });
   const knobStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: knobOffset.get() }],
+    transform: [{ translateX: knobOffset.get() }, { scale: knobScale.get() }],
   }));
 
   return (
@@ -145,9 +158,11 @@ export function BlendSlider({ word, width, onBlend }) {
         </View>
         <GestureDetector gesture={drag}>
           <Animated.View
-            accessible
+            {...getButtonAccessibilityProps(
+              t('englishStories.lesson.slide'),
+              advanceKnob,
+            )}
             testID="blend-knob"
-            aria-label={t('englishStories.lesson.slide')}
             style={[
               styles.knob,
               { width: knobSize, height: knobSize },

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BlendSlider } from '../../../../components/phonics/BlendSlider';
-import { FONTS } from '../../../../config/fonts';
 import { EFFECTS } from '../../../../content/sounds';
 import { LESSON_SPEECH } from '../../../../content/stories/english/lessonSpeech';
 import { useAudio } from '../../../../hooks/useAudio';
@@ -26,7 +25,7 @@ export function BlendStep({ word, onNext }) {
     <LessonCard
       testID={`blend-${word.id}`}
       title={isBlended ? word.english : t('englishStories.lesson.slide')}
-      titleFont={isBlended ? FONTS.taughtLatinBold : undefined}
+      isTitleTaught={isBlended}
       clips={isBlended ? word.englishAudio : LESSON_SPEECH.blend}
       isNextDisabled={!isBlended}
       onNext={onNext}

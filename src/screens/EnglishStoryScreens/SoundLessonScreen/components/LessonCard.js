@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { AppText } from '../../../../components/shared/AppText';
 import { IconButton } from '../../../../components/shared/IconButton';
 import { SpeakerButton } from '../../../../components/shared/SpeakerButton';
+import { FONTS } from '../../../../config/fonts';
 import {
   COLORS,
   RADII,
@@ -18,6 +19,7 @@ import { useLayout } from '../../../../hooks/useLayout';
 const MAXIMUM_CARD_WIDTH = 380;
 const MAXIMUM_CARD_HEIGHT = 540;
 const CARD_PADDING = 14;
+const TAUGHT_TITLE_RATIO = 1.8;
 
 /** Returns the width, in points, that a LessonCard gives its children. */
 export function useLessonContentWidth() {
@@ -28,10 +30,13 @@ export function useLessonContentWidth() {
   );
 }
 
-/** One step of a lesson. It speaks `clips` when it opens, and its speaker repeats them. */
+/**
+ * One step of a lesson. It speaks `clips` when it opens, and its speaker repeats
+ * them. With `isTitleTaught`, `title` is a word to read and is set large in Andika.
+ */
 export function LessonCard({
   title,
-  titleFont,
+  isTitleTaught = false,
   clips,
   nextIcon = 'icon_next',
   isNextDisabled,
@@ -45,6 +50,7 @@ export function LessonCard({
     width: useLessonContentWidth() + 2 * CARD_PADDING,
     maxHeight: MAXIMUM_CARD_HEIGHT * uiScale,
   };
+  const titleSize = (isCompact ? 18 : 22) * uiScale;
   const buttonSize = (isCompact ? TOUCH_TARGETS.child : 80) * uiScale;
   useSpeechOnFocus(clips);
   return (
@@ -56,8 +62,8 @@ export function LessonCard({
         <AppText
           role="heading"
           isBold
-          fontFamily={titleFont}
-          size={(isCompact ? 18 : 22) * uiScale}
+          fontFamily={isTitleTaught ? FONTS.taughtLatinBold : undefined}
+          size={isTitleTaught ? titleSize * TAUGHT_TITLE_RATIO : titleSize}
           align="center"
         >
           {title}
