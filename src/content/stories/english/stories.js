@@ -49,7 +49,7 @@ export const ENGLISH_STORIES = [
       parentTip: {
         zhHant:
           '廣東話沒有這個音，孩子容易把 man 讀成 men。先説「些」的韻母，再把下巴放低一隻手指。字尾的 p 和 t 要輕輕送氣，不要加「呃」。',
-        en: 'Cantonese lacks this vowel, so “man” often becomes “men”. Start from the vowel of se1, then drop the jaw by a finger’s width. Release a final p or t gently, with no “uh”.',
+        en: 'Cantonese lacks this vowel, so “man” often becomes “men”. Start from the vowel of “men”, then drop the jaw by a finger’s width. Release a final p or t gently, with no “uh”.',
       },
     },
   },
@@ -110,7 +110,7 @@ export const ENGLISH_STORIES = [
       parentTip: {
         zhHant:
           '這個音像「些」的韻母，但要短。和孩子照着鏡子輪流説 pen 和 pan：説 pen 時嘴巴只放得下一隻手指，説 pan 時放得下兩隻。',
-        en: 'This is like the vowel of se1, but short. Say “pen” and “pan” in turn at a mirror: one finger fits between the teeth for “pen”, and two for “pan”.',
+        en: 'This is like the vowel of ce1 (Cantonese for “car”), but short. Say “pen” and “pan” in turn at a mirror: one finger fits between the teeth for “pen”, and two for “pan”.',
       },
     },
   },
@@ -388,7 +388,7 @@ export const ENGLISH_STORIES = [
       parentTip: {
         zhHant:
           '這個音像拉長了的「衣」。ship 的元音則短而放鬆，像「識」的元音。説 sheep 時雙手拉開，説 ship 時拍一下手，孩子便容易分辨。',
-        en: 'This is a long version of the vowel of ji1. The vowel of “ship” is short and relaxed, as in sik1. Stretch your hands for “sheep” and clap once for “ship”.',
+        en: 'This is a long version of the vowel of ji6 (Cantonese for “two”). The vowel of “ship” is short and relaxed, as in sik6 (“eat”). Stretch your hands for “sheep” and clap once for “ship”.',
       },
     },
   },
