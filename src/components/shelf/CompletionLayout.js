@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { TONES } from '../../config/theme';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
+import { useFocusedCallback } from '../../hooks/useFocusedCallback';
 import { useLayout } from '../../hooks/useLayout';
 import { ChildScreenLayout } from '../shared/ChildScreenLayout';
 import { Confetti } from '../shared/Confetti';
@@ -19,6 +20,7 @@ export function CompletionLayout({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const goBack = useFocusedCallback(() => navigation.goBack());
   const buttonSize = 76 * useLayout().uiScale;
   useSpeechOnFocus(audio);
   return (
@@ -40,7 +42,7 @@ export function CompletionLayout({
           label={t('common.close')}
           tone={TONES.action}
           size={buttonSize}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       </DinoMessage>
       <Confetti />

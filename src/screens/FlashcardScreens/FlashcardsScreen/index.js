@@ -5,6 +5,7 @@ import { ROUTES } from '../../../config/routeNames';
 import { findContentItem } from '../../../content/catalog';
 import { FLASHCARD_GAME } from '../../../content/flashcards';
 import { useHasPremium } from '../../../hooks/useContentStatus';
+import { useFocusedCallback } from '../../../hooks/useFocusedCallback';
 import { useLocalizedText } from '../../../hooks/useLocalizedText';
 import { useRecordCompletion } from '../../../hooks/useRecordCompletion';
 import {
@@ -38,8 +39,9 @@ export function FlashcardsScreen({ navigation, route }) {
   };
 
   // The route's guard shows the "ask a grown-up" card in place of this deck.
-  const openPremiumDeck = () =>
-    navigation.push(ROUTES.flashcards, { contentId: FIRST_PREMIUM_DECK.id });
+  const openPremiumDeck = useFocusedCallback(() =>
+    navigation.push(ROUTES.flashcards, { contentId: FIRST_PREMIUM_DECK.id }),
+  );
 
   return cardIndex >= cards.length ? (
     <CompletionLayout

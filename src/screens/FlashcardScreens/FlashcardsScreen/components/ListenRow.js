@@ -10,12 +10,14 @@ import {
 import { useAudio } from '../../../../hooks/useAudio';
 import { useLayout } from '../../../../hooks/useLayout';
 
-/** A line of a card that speaks `clip` when tapped. Its speaker is grey if the clip is missing. */
+/** A line of a card that speaks `clip` when tapped. It is disabled if the clip is missing. */
 export function ListenRow({ clip, style, children, ...tapProps }) {
   const { uiScale, isCompact } = useLayout();
   const { hasClip, speakClips } = useAudio();
+  const isMissing = !hasClip(clip);
   return (
     <TapTarget
+      isDisabled={isMissing}
       pressedScale={0.97}
       style={[styles.row, { minHeight: TOUCH_TARGETS.child * uiScale }, style]}
       onPress={() => speakClips(clip)}
@@ -24,7 +26,7 @@ export function ListenRow({ clip, style, children, ...tapProps }) {
       <Illustration
         id="icon_speaker"
         size={(isCompact ? 24 : 30) * uiScale}
-        tintColor={hasClip(clip) ? undefined : PALETTE.gray700}
+        tintColor={isMissing ? PALETTE.gray700 : undefined}
       />
       <View style={styles.text}>{children}</View>
     </TapTarget>
