@@ -104,6 +104,16 @@ test('Dino stands on the current rung, beside the progress towards the next', as
   ).toBeVisible();
 });
 
+test('a passed level tells a screen reader its stars', async () => {
+  await renderApp({
+    sample: 'practiceClimbing',
+    routeName: ROUTES.practiceLadder,
+    params: { subjectId: 'chinese' },
+  });
+
+  expect(screen.getByTestId('level-1-passed')).toHaveAccessibleName(/stars/i);
+});
+
 test('a rung says the name of its level', async () => {
   const services = await openLadder();
 

@@ -54,6 +54,7 @@ export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
     passedCount,
     total: LADDER_PASS_COUNT,
   });
+  const hasStars = state === 'passed' && stars > 0;
   return (
     <RaisedButton
       testID={`level-${item.ladderLevel}-${state}`}
@@ -61,7 +62,10 @@ export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
         t('practice.level', { level: item.ladderLevel }),
         title,
         stateText,
-      ].join(', ')}
+        hasStars && t('common.starCount', { stars }),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       tone={tone}
       radius={24 * scale}
       style={[styles.card, { height: 88 * scale }]}
@@ -91,9 +95,7 @@ export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
         {state === 'current' && (
           <PassedSteps passedCount={passedCount} size={20 * scale} />
         )}
-        {state === 'passed' && stars > 0 && (
-          <StarRow stars={stars} size={20 * scale} />
-        )}
+        {hasStars && <StarRow stars={stars} size={20 * scale} />}
         {state === 'subscription' && (
           <AppText size={13 * scale}>{stateText}</AppText>
         )}
