@@ -3,6 +3,7 @@ import tokens from './tokens.json';
 export const COLORS = {
   ...tokens.color,
   scrim: 'rgba(74, 47, 43, 0.55)',
+  touchHighlight: 'rgba(255, 212, 77, 0.45)',
   transparent: 'transparent',
   danger: '#B3261E',
   primarySurface: '#EFEEFC',
@@ -68,5 +69,6 @@ export const RADII = { chip: 12, parentCard: 20, childCard: 28, pill: 999 };
 export const TOUCH_TARGETS = { child: 64, parent: 48 };
 export const SCREEN_MARGIN = 16;
 export const MAXIMUM_CONTENT_WIDTH = 640;
+export const MAXIMUM_FONT_SCALE = 2;
 export const SHADOW = { boxShadow: '0 8px 14px rgba(74, 47, 43, 0.16)' };
 export const SOFT_SHADOW = { boxShadow: '0 3px 10px rgba(74, 47, 43, 0.08)' };

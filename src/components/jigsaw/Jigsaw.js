@@ -11,9 +11,9 @@ import { shuffleItems } from '../../utils/random';
 import { GuideHand } from '../stage/GuideHand';
 import { useFadeStyle } from '../stage/motion';
 import { SparkleBurst } from '../stage/SparkleBurst';
-import { StageButton } from '../stage/StageButton';
 import { StageImage } from '../stage/StageImage';
 import { StageView } from '../stage/StageView';
+import { StageZone } from '../stage/StageZone';
 import { useDragAndDrop } from '../stage/useDragAndDrop';
 import { JigsawBoard } from './JigsawBoard';
 import { BOARD, TRAY, TRAY_SLOTS } from './jigsawLayout';
@@ -92,7 +92,7 @@ export function Jigsaw({
         <StageView frame={getSlot(selectedId)} style={styles.selection} />
       )}
       {spaces.map(space => (
-        <StageButton key={space.id} {...getZoneProps(space)} />
+        <StageZone key={space.id} {...getZoneProps(space)} />
       ))}
       {pieces
         .filter(({ id }) => placedIds.includes(id) || trayIds.includes(id))

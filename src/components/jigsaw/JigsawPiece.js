@@ -1,21 +1,11 @@
-import { useEffect, useReducer } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSpring,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import useLatestCallback from 'use-latest-callback';
-import { getFrameCenter } from '../../utils/frames';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { createCenteredFrame, getFrameCenter } from '../../utils/frames';
 import { getButtonAccessibilityProps } from '../shared/TapTarget';
 import { useRevealStyle } from '../stage/motion';
-import { getFrameStyle, useStage } from '../stage/StageContext';
+import { useDraggable } from '../stage/useDraggable';
 import { PieceImage } from './PieceImage';
-
-const DRAG_THRESHOLD = 14;
-const SPRING = { duration: 260, dampingRatio: 0.75 };
 
 /**
  * A piece that rests shrunk in the tray frame `slot`, or on the board without
@@ -27,11 +17,11 @@ export function JigsawPiece({
   illustration,
   slot,
   label,
+  isSelected,
   testID,
   onPress,
   onDrop,
 }) {
-  const { scale } = useStage();
   const { bounds } = piece;
   const isPlaced = !slot;
   const restFrame = slot ?? bounds;
@@ -39,67 +29,29 @@ export function JigsawPiece({
     restFrame.width / bounds.width,
     restFrame.height / bounds.height,
   );
-  const { x: restX, y: restY } = getFrameCenter(restFrame);
-  const { x: homeX, y: homeY } = getFrameCenter(bounds);
-  const x = useSharedValue(restX);
-  const y = useSharedValue(restY);
-  const zoom = useSharedValue(0);
-  const isDragging = useSharedValue(false);
-  const [releaseCount, countRelease] = useReducer(count => count + 1, 0);
   const revealStyle = useRevealStyle();
-
-  useEffect(() => {
-    x.set(withSpring(restX, SPRING));
-    y.set(withSpring(restY, SPRING));
-    zoom.set(withSpring(restZoom, SPRING));
-  }, [restX, restY, restZoom, releaseCount, x, y, zoom]);
-
-  const releasePiece = useLatestCallback((center, wasDragged) => {
-    countRelease();
-    return wasDragged ? onDrop(center) : onPress();
+  const { gesture, style } = useDraggable({
+    frame: createCenteredFrame(
+      getFrameCenter(restFrame),
+      bounds.width,
+      bounds.height,
+    ),
+    isEnabled: !isPlaced,
+    initialZoom: 0,
+    restZoom,
+    dragZoom: 1,
+    restZIndex: isPlaced ? 1 : 2,
+    onPress,
+    onDrop,
   });
-
-  const pan = usePanGesture({
-    enabled: !isPlaced,
-    minDistance: 0,
-    onUpdate: ({ translationX, translationY }) => {
-      'worklet';
-      x.set(restX + translationX / scale);
-      y.set(restY + translationY / scale);
-      const distance = Math.hypot(translationX, translationY);
-      if (!isDragging.get() && distance >= DRAG_THRESHOLD) {
-        isDragging.set(true);
-        zoom.set(withSpring(1, SPRING));
-      }
-    },
-    onFinalize: () => {
-      'worklet';
-      scheduleOnRN(releasePiece, { x: x.get(), y: y.get() }, isDragging.get());
-      isDragging.set(false);
-    },
-  });
-
-  const restZIndex = isPlaced ? 1 : 2;
-  const motionStyle = useAnimatedStyle(() => ({
-    zIndex: isDragging.get() ? 10 : restZIndex,
-    transform: [
-      { translateX: (x.get() - homeX) * scale },
-      { translateY: (y.get() - homeY) * scale },
-      { scale: zoom.get() },
-    ],
-  }));
 
   return (
-    <GestureDetector gesture={pan}>
+    <GestureDetector gesture={gesture}>
       <Animated.View
         {...(!isPlaced && getButtonAccessibilityProps(label, onPress))}
         testID={isPlaced ? `placed-${testID}` : testID}
-        style={[
-          getFrameStyle(bounds, scale),
-          isPlaced && styles.untouchable,
-          revealStyle,
-          motionStyle,
-        ]}
+        aria-selected={isSelected}
+        style={[style, revealStyle, isPlaced && styles.untouchable]}
       >
         <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
           <PieceImage

@@ -6,9 +6,10 @@ import { Illustration } from '../../../shared/Illustration';
 import { ChoiceGroup } from '../../../stage/ChoiceGroup';
 import { DraggablePiece } from '../../../stage/DraggablePiece';
 import { GuideHand } from '../../../stage/GuideHand';
-import { StageButton } from '../../../stage/StageButton';
 import { StageImage } from '../../../stage/StageImage';
+import { StageZone } from '../../../stage/StageZone';
 import { useDragAndDrop } from '../../../stage/useDragAndDrop';
+import { getTargetFrame } from '../getTargetFrame';
 import { Scale } from './Scale';
 import {
   CRATE_FRAME,
@@ -70,12 +71,13 @@ export function CompareWeights({ question, feedback, onAnswer }) {
       <Scale tilt={tilt} isCorrect={feedback.isCorrect} />
       {!isComplete && <StageImage id="market_crate" frame={CRATE_FRAME} />}
       {PANS.map(pan => (
-        <StageButton key={pan.id} {...getZoneProps(pan)} />
+        <StageZone key={pan.id} {...getZoneProps(pan)} />
       ))}
       {choices.map((choice, index) => (
         <DraggablePiece
           key={choice.id}
           frame={getChoiceFrame(choice, index)}
+          targetFrame={getTargetFrame(getChoiceFrame(choice, index))}
           {...getPieceProps(choice)}
           {...(isComplete && { onPress: () => onAnswer(choice.id) })}
         >

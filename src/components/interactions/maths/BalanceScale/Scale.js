@@ -8,6 +8,7 @@ import {
 import { STAGE_WIDTH } from '../../../../config/constants';
 import { createCenteredFrame } from '../../../../utils/frames';
 import { CheeringImage } from '../../../stage/CheeringImage';
+import { SETTLE_SPRING } from '../../../stage/motion';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
@@ -24,8 +25,6 @@ import {
 const STAND_FRAME = { x: 95, y: 170, width: 130, height: 130 };
 const BEAM_FRAME = createCenteredFrame(PIVOT, 200, 92);
 const LAYER_FRAME = { x: 0, y: 0, width: STAGE_WIDTH, height: PIVOT.y };
-// Equal to DraggablePiece's spring, so that loads move with their pan.
-const TILT_SPRING = { duration: 280, dampingRatio: 0.8 };
 
 function Pan({ side, animatedTilt, children }) {
   const { scale } = useStage();
@@ -46,7 +45,8 @@ function Pan({ side, animatedTilt, children }) {
 export function Scale({ tilt, isCorrect, children }) {
   const animatedTilt = useSharedValue(tilt);
   useEffect(() => {
-    animatedTilt.set(withSpring(tilt, TILT_SPRING));
+    // DraggablePiece uses the same spring, so that loads move with their pan.
+    animatedTilt.set(withSpring(tilt, SETTLE_SPRING));
   }, [tilt, animatedTilt]);
   const beamStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${animatedTilt.get() * MAXIMUM_ANGLE}deg` }],

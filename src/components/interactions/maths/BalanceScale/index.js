@@ -10,9 +10,10 @@ import { getFrameCenter, layOutGrid } from '../../../../utils/frames';
 import { ConfirmButton } from '../../../stage/ConfirmButton';
 import { DraggablePiece } from '../../../stage/DraggablePiece';
 import { GuideHand } from '../../../stage/GuideHand';
-import { StageButton } from '../../../stage/StageButton';
 import { StageImage } from '../../../stage/StageImage';
 import { StageUndoButton } from '../../../stage/StageUndoButton';
+import { StageZone } from '../../../stage/StageZone';
+import { getTargetFrame } from '../getTargetFrame';
 import { usePlacements } from '../usePlacements';
 import { Goods, LoadFace } from './LoadFaces';
 import { Scale } from './Scale';
@@ -98,11 +99,12 @@ export function BalanceScale({ question, feedback, onAnswer }) {
         <Goods goods={goods} isCorrect={feedback.isCorrect} />
       </Scale>
       <StageImage id="market_crate" frame={CRATE_FRAME} />
-      <StageButton {...getZoneProps(pan)} />
+      <StageZone {...getZoneProps(pan)} />
       {loads.map(load => (
         <DraggablePiece
           key={load.id}
           frame={getLoadFrame(load)}
+          targetFrame={getTargetFrame(getLoadFrame(load))}
           {...getPieceProps(load)}
         >
           <LoadFace load={load} size={getLoadFrame(load).width} />

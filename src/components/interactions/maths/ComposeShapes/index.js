@@ -99,9 +99,11 @@ export function ComposeShapes({ question, feedback, onAnswer }) {
         })
       : null;
 
-  const handleTouchEnd = point => {
+  const handleTouchEnd = (point, isCancelled) => {
     'worklet';
-    scheduleOnRN(handleBoardPress, point);
+    if (!isCancelled) {
+      scheduleOnRN(handleBoardPress, point);
+    }
   };
 
   return (
@@ -139,6 +141,7 @@ export function ComposeShapes({ question, feedback, onAnswer }) {
           testID="zone-board"
           label={t('mathsGames.buildingSite')}
           frame={BOARD_FRAME}
+          hasMarker
           style={styles.touchArea}
           onTouchEnd={handleTouchEnd}
         />

@@ -10,9 +10,10 @@ import { ConfirmButton } from '../../../stage/ConfirmButton';
 import { DraggablePiece } from '../../../stage/DraggablePiece';
 import { GuideHand } from '../../../stage/GuideHand';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
-import { StageButton } from '../../../stage/StageButton';
 import { StageImage } from '../../../stage/StageImage';
 import { StageUndoButton } from '../../../stage/StageUndoButton';
+import { StageZone } from '../../../stage/StageZone';
+import { getTargetFrame } from '../getTargetFrame';
 import { usePlacements } from '../usePlacements';
 import { PlaceSetting } from './PlaceSetting';
 import { layOutPlate, layOutTable } from './tableLayout';
@@ -65,8 +66,9 @@ export function DistributeItems({ question, feedback, onAnswer }) {
   const counts = seats.map(({ id }) => getPieceIds(id).length);
   const isEmpty = placements.length === 0;
 
+  const findSeat = treatId => seats.find(({ id }) => id === getZoneId(treatId));
   const getTreatFrame = treatId => {
-    const seat = seats.find(({ id }) => id === getZoneId(treatId));
+    const seat = findSeat(treatId);
     if (!seat) {
       return layout.treatFrames[treatId];
     }
@@ -112,12 +114,13 @@ export function DistributeItems({ question, feedback, onAnswer }) {
       ))}
       {shownTotal > 0 && <TotalSign total={shownTotal} />}
       {openSeats.map(seat => (
-        <StageButton key={seat.id} {...getZoneProps(seat)} />
+        <StageZone key={seat.id} {...getZoneProps(seat)} />
       ))}
       {treatIds.map(id => (
         <DraggablePiece
           key={id}
           frame={getTreatFrame(id)}
+          targetFrame={getTargetFrame(getTreatFrame(id), findSeat(id)?.frame)}
           {...getPieceProps({ ...treat, id })}
         >
           <Illustration

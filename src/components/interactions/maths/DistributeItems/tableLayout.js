@@ -7,6 +7,8 @@ import {
 
 const TIN_BOTTOM = 306;
 const TIN_COLUMN_COUNT = 5;
+// The part of the table's width on which plates stay inside its slanted sides.
+const TABLETOP_RATIO = 0.93;
 
 /** Returns the frames of the tin and its treats, the table, and each guest's seat. */
 export function layOutTable({ guestCount, treatCount }) {
@@ -36,9 +38,10 @@ export function layOutTable({ guestCount, treatCount }) {
       maximumWidth: 80,
     }),
     seats: zoneFrames.map(frame => {
-      const { x } = getFrameCenter(frame);
+      const offsetX = getFrameCenter(frame).x - STAGE_WIDTH / 2;
+      const x = STAGE_WIDTH / 2 + offsetX * TABLETOP_RATIO;
       const guestSize = Math.min(frame.width * 1.25, tableTop + 16);
-      const plateWidth = Math.min(frame.width - 6, 132);
+      const plateWidth = Math.min(frame.width * TABLETOP_RATIO - 2, 132);
       return {
         frame,
         guestFrame: createCenteredFrame(

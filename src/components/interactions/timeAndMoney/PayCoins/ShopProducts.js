@@ -8,8 +8,8 @@ import {
   layOutGrid,
 } from '../../../../utils/frames';
 import { useFadeStyle } from '../../../stage/motion';
-import { StageButton } from '../../../stage/StageButton';
 import { StageImage } from '../../../stage/StageImage';
+import { StageZone } from '../../../stage/StageZone';
 import { PriceTag } from '../coins/PriceTag';
 import { FlyingImage } from '../FlyingImage';
 
@@ -66,7 +66,7 @@ export function ShopProducts({ products, isSold }) {
                 width={Math.min(frame.width - 2, TAG_WIDTH)}
               />
             )}
-            <StageButton
+            <StageZone
               frame={frame}
               label={getText(product.label)}
               onPress={() => speakClips(product.clips)}
