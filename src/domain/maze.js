@@ -1,4 +1,5 @@
 import {
+  DIRECTIONS,
   findShortestPath,
   getCellCoordinates,
   getNeighbor,
@@ -10,6 +11,14 @@ function listConnectedCells({ roads }, cell) {
   return roads
     .filter(road => road.includes(cell))
     .map(([first, second]) => (first === cell ? second : first));
+}
+
+/** Returns the directions in which a road leaves `cell`. */
+export function listOpenDirections(maze, cell) {
+  const connectedCells = listConnectedCells(maze, cell);
+  return DIRECTIONS.filter(direction =>
+    connectedCells.includes(getNeighbor(maze, cell, direction)),
+  );
 }
 
 export function findRoute(maze, start, goal) {

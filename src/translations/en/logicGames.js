@@ -1,3 +1,9 @@
 export const logicGames = {
-  roadMap: 'Road map',
+  drive: {
+    left: 'Drive left',
+    up: 'Drive up',
+    down: 'Drive down',
+    right: 'Drive right',
+  },
+  driveToStop: '{{move}}: {{stop}}',
 };

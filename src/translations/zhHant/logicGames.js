@@ -1,3 +1,4 @@
 export const logicGames = {
-  roadMap: '道路地圖',
+  drive: { left: '向左走', up: '向上走', down: '向下走', right: '向右走' },
+  driveToStop: '{{move}}：{{stop}}',
 };

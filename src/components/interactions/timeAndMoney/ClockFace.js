@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useDerivedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { FONTS } from '../../../config/fonts';
@@ -10,12 +11,14 @@ import { COLORS, PALETTE } from '../../../config/theme';
 import { getHandAngle } from '../../../domain/clock';
 import { getPointAtAngle } from '../../../domain/dial';
 import { AppText } from '../../shared/AppText';
+import { PRESS_TIMING } from '../../stage/motion';
 import { HAND_SHAPES } from './clockHandShapes';
 
 /* Lengths are in a view box whose centre is the origin and whose radius is 100. */
 const VIEW_BOX = '-100 -100 200 200';
 const ORIGIN = { x: 0, y: 0 };
 const NUMERAL_RADIUS = 72;
+const PRESS_ZOOM = 1.18;
 
 /** The rim, ticks and numerals of a clock `size` points wide. */
 export function ClockDial({ size, hasNumerals = true }) {
@@ -66,17 +69,29 @@ export function ClockDial({ size, hasNumerals = true }) {
   );
 }
 
-/** One hand, turned on the UI thread by the shared value `time`. `isActive` rings its grip. */
+/**
+ * One hand, turned on the UI thread by the shared value `time`. It grows while
+ * the optional shared value `pressedHand` names it. `isActive` rings its grip.
+ */
 export function ClockHand({
   hand,
   time,
+  pressedHand,
   size,
   hasGrip = false,
   isActive = false,
 }) {
   const { length, gripRadius, width, color } = HAND_SHAPES[hand];
   const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${getHandAngle(hand, time.get())}deg` }],
+    transform: [
+      { rotate: `${getHandAngle(hand, time.get())}deg` },
+      {
+        scale: withTiming(
+          pressedHand?.get() === hand ? PRESS_ZOOM : 1,
+          PRESS_TIMING,
+        ),
+      },
+    ],
   }));
   const halfWidth = width / 2 + 1;
   const outline = `M${-halfWidth} 0V${width - length}L0 ${-length - 2}L${halfWidth} ${width - length}V0Z`;

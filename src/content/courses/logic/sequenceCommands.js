@@ -2,6 +2,7 @@ import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { createWordChoice, defineSkill } from '../../questionParts';
 import { drawDistinctQuestions } from '../drawDistinctQuestions';
+import { getStageSettings } from './getStageSettings';
 import { tryCreatePuzzle } from './sequenceCommandsPuzzles';
 
 const QUESTIONS_PER_STAGE = 10;
@@ -80,10 +81,9 @@ function getBoardKey({ start, goal, obstacles }) {
 }
 
 function createQuestions({ classLevel, stage, random }) {
-  const { task, stages, ...classSettings } = COURSES[classLevel];
-  const settings = { ...classSettings, ...stages[stage - 1], random };
+  const { task, ...settings } = getStageSettings(COURSES[classLevel], stage);
   const puzzles = drawDistinctQuestions(QUESTIONS_PER_STAGE, () => {
-    const puzzle = tryCreatePuzzle(settings);
+    const puzzle = tryCreatePuzzle({ ...settings, random });
     return puzzle && { ...puzzle, key: getBoardKey(puzzle.board) };
   });
   return puzzles.map(({ key, board, solutions, program }, index) => {

@@ -5,6 +5,7 @@ import { createCantoneseClip } from '../../clips';
 import { defineGame } from '../../defineGame';
 import { createWordChoice, defineSkill } from '../../questionParts';
 import { drawDistinctQuestions } from '../drawDistinctQuestions';
+import { getStageSettings } from './getStageSettings';
 import { tryCreateRoads } from './traceMazeRoads';
 
 const QUESTIONS_PER_STAGE = 10;
@@ -52,7 +53,6 @@ const TASKS = {
   },
 };
 
-/** Each stage adds its own settings to those of its class. */
 // prettier-ignore
 const COURSES = {
   N: { task: 'follow', size: 3, forkCount: 0, stages: [{ length: 3 }, { length: 4 }, { length: 6 }] },
@@ -73,6 +73,7 @@ function createMazeQuestion({ grid, layout, passengerCount = 0, random }) {
   );
   const roadworks = deadEnds.slice(passengerCount).map(cell => ({
     id: `roadworks-${cell}`,
+    label: { zhHant: '雪糕筒', en: 'cone' },
     illustration: 'roadworks_cone',
     cell,
   }));
@@ -89,6 +90,7 @@ function createMazeQuestion({ grid, layout, passengerCount = 0, random }) {
         ...roadworks,
         {
           id: 'home',
+          label: { zhHant: '家', en: 'home' },
           illustration: 'maze_home',
           happyIllustration: 'maze_home_lit',
           cell: home,
@@ -109,9 +111,12 @@ function createMazeQuestion({ grid, layout, passengerCount = 0, random }) {
 }
 
 function createQuestions({ classLevel, stage, random }) {
-  const { task, size, stages, ...classSettings } = COURSES[classLevel];
+  const { task, size, ...stageSettings } = getStageSettings(
+    COURSES[classLevel],
+    stage,
+  );
   const grid = { columnCount: size, rowCount: size };
-  const settings = { ...classSettings, ...stages[stage - 1], grid, random };
+  const settings = { ...stageSettings, grid, random };
   return drawDistinctQuestions(QUESTIONS_PER_STAGE, () => {
     const layout = tryCreateRoads(settings);
     return (

@@ -54,6 +54,14 @@ export function createTimeLabel(time) {
   };
 }
 
+/** Returns the label of the time `dialMinutes` after 12:00. */
+export function createDialLabel(dialMinutes) {
+  return createTimeLabel({
+    hour: Math.floor(dialMinutes / 60) || 12,
+    minute: dialMinutes % 60,
+  });
+}
+
 export function createTimeClip(time) {
   return createCantoneseClip(formatSpokenTime(time));
 }

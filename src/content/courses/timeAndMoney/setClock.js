@@ -48,6 +48,7 @@ function createSkyQuestion({
   const wordId = wordIdsByHour[hour];
   const marks = Object.entries(wordIdsByHour).map(([markHour, markWordId]) => ({
     time: getDialMinutes({ hour: Number(markHour) }),
+    label: getWord(markWordId).label,
     illustration: getWord(markWordId).illustration,
     audio: getWord(markWordId).spokenAudio,
   }));
@@ -95,6 +96,7 @@ function createSkyQuestions({ stage, random }) {
 
 const NUMERAL_MARKS = HOURS.map(hour => ({
   time: getDialMinutes({ hour }),
+  label: getNumberWord(hour).label,
   audio: getNumberWord(hour).chineseAudio,
 }));
 

@@ -21,6 +21,7 @@ import { StageView } from '../../../stage/StageView';
 
 const CENTER = { x: 160, y: 300 };
 const FRAME = createCenteredFrame(CENTER, 152);
+const FLOWER_FRAME = { ...FRAME, x: 0, y: 0 };
 const BREATH_DURATION_MS = 2200;
 const CLOSED_SCALE = 0.5;
 // The flower paces the breath, so it keeps its speed with reduced motion.
@@ -35,6 +36,7 @@ export function BreathingFlower({ clips, onDone }) {
   const { speakClips } = useAudio();
   const openness = useSharedValue(0);
   const isExhaling = useSharedValue(false);
+  const pressProgress = useSharedValue(0);
   const handleDone = useLatestCallback(onDone);
   const speakInhale = useLatestCallback(() => speakClips(clips.inhale));
   const speakExhale = useLatestCallback(() => speakClips(clips.exhale));
@@ -77,6 +79,7 @@ export function BreathingFlower({ clips, onDone }) {
   const flowerStyle = useAnimatedStyle(() => ({
     transform: [
       { scale: CLOSED_SCALE + (1 - CLOSED_SCALE) * openness.get() },
+      { scale: 1 + 0.12 * pressProgress.get() },
       { rotate: `${12 * openness.get()}deg` },
     ],
   }));
@@ -84,7 +87,6 @@ export function BreathingFlower({ clips, onDone }) {
   return (
     <>
       <StageView frame={FRAME} style={styles.ring} />
-      <StageImage id="breathing_flower" frame={FRAME} style={flowerStyle} />
       <StageTouchArea
         {...getButtonAccessibilityProps(
           t('emotionsGames.breathe'),
@@ -92,9 +94,16 @@ export function BreathingFlower({ clips, onDone }) {
         )}
         testID="breathing-flower"
         frame={FRAME}
+        pressProgress={pressProgress}
         onTouchStart={startInhale}
         onTouchEnd={pauseInhale}
-      />
+      >
+        <StageImage
+          id="breathing_flower"
+          frame={FLOWER_FRAME}
+          style={flowerStyle}
+        />
+      </StageTouchArea>
       <GuideHand points={[{ x: CENTER.x + 22, y: CENTER.y + 20 }]} />
     </>
   );

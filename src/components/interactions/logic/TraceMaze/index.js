@@ -1,5 +1,4 @@
 import { Fragment, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
@@ -15,6 +14,7 @@ import { NumberTag } from '../../../stage/NumberTag';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';
+import { DriveButtons } from './DriveButtons';
 import { PassengerQueue } from './PassengerQueue';
 import { RoadMap } from './RoadMap';
 import { useMinibus } from './useMinibus';
@@ -30,7 +30,6 @@ const GUIDE_CELL_COUNT = 4;
 export function TraceMaze({ question, feedback, onAnswer }) {
   const { scene, answer } = question;
   const { maze, stops, start } = scene;
-  const { t } = useTranslation();
   const { playEffect, speakClips } = useAudio();
   const [collectedIds, setCollectedIds] = useState([]);
   const orderedStops = answer.value.map(id =>
@@ -47,7 +46,7 @@ export function TraceMaze({ question, feedback, onAnswer }) {
   const getCenter = cell => getFrameCenter(getCellFrame(maze, area, cell));
   const cellSize = area.width / maze.columnCount;
 
-  const handleFingerCell = useLatestCallback(targetCell => {
+  const handleTargetCell = useLatestCallback(targetCell => {
     if (feedback.isCorrect) {
       return;
     }
@@ -73,7 +72,7 @@ export function TraceMaze({ question, feedback, onAnswer }) {
     const cell = getCellAt(maze, area, point);
     if (cell !== fingerCell.get()) {
       fingerCell.set(cell);
-      scheduleOnRN(handleFingerCell, cell);
+      scheduleOnRN(handleTargetCell, cell);
     }
   };
 
@@ -126,10 +125,18 @@ export function TraceMaze({ question, feedback, onAnswer }) {
       />
       <StageTouchArea
         testID="road-map"
-        label={t('logicGames.roadMap')}
+        accessible={false}
         frame={area}
+        hasMarker
         onTouchStart={handleTouchStart}
         onTouchMove={handleTouchMove}
+      />
+      <DriveButtons
+        maze={maze}
+        area={area}
+        cell={minibus.cell}
+        stops={waitingStops}
+        onDrive={handleTargetCell}
       />
       {(isGuiding || feedback.isHintVisible) && (
         <GuideHand points={route.slice(0, GUIDE_CELL_COUNT).map(getCenter)} />

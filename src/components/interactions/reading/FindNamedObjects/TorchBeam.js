@@ -8,14 +8,18 @@ import { StageImage } from '../../../stage/StageImage';
 const DARKNESS_FRAME = createCenteredFrame({ x: 0, y: 0 }, 780);
 const TORCH_FRAME = { x: -82, y: 20, width: 64, height: 64 };
 
-/** The dark, with a hole around the shared values `x` and `y`, and the torch that makes it. */
-export function TorchBeam({ x, y, darkness }) {
+/**
+ * The dark, with a hole around the shared values `x` and `y`, and the torch that
+ * makes it. Both grow with the shared value `pressProgress`.
+ */
+export function TorchBeam({ x, y, pressProgress, darkness }) {
   const { scale } = useStage();
   const darknessStyle = useFadeStyle(darkness, 500);
   const positionStyle = useAnimatedStyle(() => ({
     transform: [
       { translateX: x.get() * scale },
       { translateY: y.get() * scale },
+      { scale: 1 + 0.15 * pressProgress.get() },
     ],
   }));
   return (

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,7 +10,6 @@ import { GuideHand } from '../../../stage/GuideHand';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';
-import { StageView } from '../../../stage/StageView';
 import { ATTIC_FRAME, BEAM_START, OBJECT_FRAMES } from './atticLayout';
 import { HiddenObject } from './HiddenObject';
 import { TorchBeam } from './TorchBeam';
@@ -26,12 +24,12 @@ const HAND_OFFSET = 20;
  */
 export function FindNamedObjects({ question, feedback, onAnswer }) {
   const { choices, scene, answer } = question;
-  const { t } = useTranslation();
   const { speakClips } = useAudio();
   const [litId, setLitId] = useState(null);
   const beamX = useSharedValue(BEAM_START.x);
   const beamY = useSharedValue(BEAM_START.y);
   const touchStart = useSharedValue(BEAM_START);
+  const pressProgress = useSharedValue(0);
 
   const objects = choices.map((choice, index) => ({
     ...choice,
@@ -67,11 +65,12 @@ export function FindNamedObjects({ question, feedback, onAnswer }) {
     beamX.set(clamp(x, 0, ATTIC_FRAME.width));
     beamY.set(clamp(y, 0, ATTIC_FRAME.height));
   };
-  const endTouch = point => {
+  const endTouch = (point, isCancelled) => {
     'worklet';
     const { x, y } = touchStart.get();
     const distance = Math.hypot(point.x - x, point.y - y);
-    scheduleOnRN(handleRelease, point, distance < MAXIMUM_TAP_DISTANCE);
+    const isTap = !isCancelled && distance < MAXIMUM_TAP_DISTANCE;
+    scheduleOnRN(handleRelease, point, isTap);
   };
 
   // The guide sweeps over every object, and taps only once the answer is lit.
@@ -85,7 +84,16 @@ export function FindNamedObjects({ question, feedback, onAnswer }) {
 
   return (
     <>
-      <StageView frame={ATTIC_FRAME} style={styles.attic}>
+      <StageTouchArea
+        testID="attic"
+        accessible={false}
+        frame={ATTIC_FRAME}
+        style={styles.attic}
+        pressProgress={pressProgress}
+        onTouchStart={startTouch}
+        onTouchMove={moveBeam}
+        onTouchEnd={endTouch}
+      >
         <StageImage id="torch_attic" frame={ATTIC_FRAME} />
         {objects.map(object => {
           const isChosen = object.id === feedback.lastResponse;
@@ -105,17 +113,10 @@ export function FindNamedObjects({ question, feedback, onAnswer }) {
         <TorchBeam
           x={beamX}
           y={beamY}
+          pressProgress={pressProgress}
           darkness={feedback.isCorrect ? 0 : scene.darkness}
         />
-      </StageView>
-      <StageTouchArea
-        testID="attic"
-        label={t('readingGames.attic')}
-        frame={ATTIC_FRAME}
-        onTouchStart={startTouch}
-        onTouchMove={moveBeam}
-        onTouchEnd={endTouch}
-      />
+      </StageTouchArea>
       {(feedback.isGuideVisible || feedback.isHintVisible) && (
         <GuideHand points={getHandPoints()} />
       )}

@@ -1,34 +1,62 @@
 import { useTranslation } from 'react-i18next';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
+import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';
-import { useHopStyle } from '../../../stage/useHopStyle';
 
 export const DRUM_FRAME = { x: 82, y: 224, width: 156, height: 156 };
-const STICK_FRAME = { x: 146, y: 214, width: 66, height: 66 };
+const BODY_FRAME = { ...DRUM_FRAME, x: 0, y: 0 };
+const STICK_FRAME = { x: 64, y: -10, width: 66, height: 66 };
+const REBOUND_TIMING = { duration: 260 };
 
-/** The drum sounds at touch-down, as a real one does. `strikeCount` drives its motion. */
-export function Drum({ strikeCount, onStrike }) {
+/** The drum moves and calls `onStrike` at touch-down, as a real one sounds on impact. */
+export function Drum({ onStrike }) {
   const { t } = useTranslation();
-  const drumStyle = useHopStyle(strikeCount, { height: -5, angle: 2 });
-  const stickStyle = useHopStyle(strikeCount, { height: -12, angle: -24 });
+  const { scale } = useStage();
+  const impact = useSharedValue(0);
   const handleStrike = useLatestCallback(onStrike);
-  const startTouch = () => {
+
+  const strikeDrum = () => {
     'worklet';
+    impact.set(1);
     scheduleOnRN(handleStrike);
   };
+  const releaseDrum = () => {
+    'worklet';
+    impact.set(withTiming(0, REBOUND_TIMING));
+  };
+
+  const bodyStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: 5 * scale * impact.get() },
+      { scaleX: 1 + 0.04 * impact.get() },
+      { scaleY: 1 - 0.06 * impact.get() },
+    ],
+  }));
+  const stickStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: 12 * scale * impact.get() },
+      { rotate: `${-24 * impact.get()}deg` },
+    ],
+  }));
+
   return (
-    <>
-      <StageImage id="lion_drum" frame={DRUM_FRAME} style={drumStyle} />
+    <StageTouchArea
+      {...getButtonAccessibilityProps(t('readingGames.drum'), onStrike)}
+      testID="drum"
+      frame={DRUM_FRAME}
+      onTouchStart={strikeDrum}
+      onTouchEnd={releaseDrum}
+    >
+      <StageImage id="lion_drum" frame={BODY_FRAME} style={bodyStyle} />
       <StageImage id="lion_drumstick" frame={STICK_FRAME} style={stickStyle} />
-      <StageTouchArea
-        {...getButtonAccessibilityProps(t('readingGames.drum'), handleStrike)}
-        testID="drum"
-        frame={DRUM_FRAME}
-        onTouchStart={startTouch}
-      />
-    </>
+    </StageTouchArea>
   );
 }

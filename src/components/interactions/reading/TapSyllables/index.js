@@ -68,7 +68,7 @@ export function TapSyllables({ question, feedback, onAnswer }) {
         <StageImage id="icon_speaker" frame={SPEAKER_FRAME} />
       </ChoiceCard>
       <DancingLion strikeCount={strikeCount} isCorrect={feedback.isCorrect} />
-      <Drum strikeCount={strikeCount} onStrike={strikeDrum} />
+      <Drum onStrike={strikeDrum} />
       {beatCount > 0 && !feedback.isCorrect && (
         <StageView frame={createCenteredFrame(RESET_CENTER, 64, 70)}>
           <IconButton

@@ -1,20 +1,29 @@
 import { StyleSheet } from 'react-native';
-import { useAnimatedStyle } from 'react-native-reanimated';
+import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { getPointAtAngle } from '../../../../domain/dial';
 import { createCenteredFrame } from '../../../../utils/frames';
 import { ChoiceFace } from '../../../stage/ChoiceFace';
-import { useTimedValue } from '../../../stage/motion';
+import { PRESS_TIMING, useTimedValue } from '../../../stage/motion';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
 import { StageView } from '../../../stage/StageView';
-import { WHEEL_CENTER, WHEEL_RADIUS } from './useWheel';
+import { WHEEL_RADIUS, WHEEL_SIZE } from './useWheel';
 
-const RIM_FRAME = createCenteredFrame(WHEEL_CENTER, WHEEL_RADIUS / 0.45);
-const STAND_FRAME = { x: 80, y: 236, width: 160, height: 142 };
+const HUB = { x: WHEEL_SIZE / 2, y: WHEEL_SIZE / 2 };
+const RIM_FRAME = createCenteredFrame(HUB, WHEEL_RADIUS / 0.45);
 const ORIGIN = { x: 0, y: 0 };
+const PRESS_ZOOM = 1.15;
 const VICTORY_TURN_MS = 1600;
 
-function Cabin({ choice, angle, size, rotation, victoryRotation }) {
+function Cabin({
+  choice,
+  index,
+  angle,
+  size,
+  rotation,
+  victoryRotation,
+  pressedIndex,
+}) {
   const { scale } = useStage();
   const orbitStyle = useAnimatedStyle(() => {
     const { x, y } = getPointAtAngle(
@@ -22,13 +31,20 @@ function Cabin({ choice, angle, size, rotation, victoryRotation }) {
       WHEEL_RADIUS * scale,
       ORIGIN,
     );
-    return { transform: [{ translateX: x }, { translateY: y }] };
+    const zoom = pressedIndex.get() === index ? PRESS_ZOOM : 1;
+    return {
+      transform: [
+        { translateX: x },
+        { translateY: y },
+        { scale: withTiming(zoom, PRESS_TIMING) },
+      ],
+    };
   });
   const faceSize = size * (choice.chinese ? 0.95 : 0.68) * scale;
   return (
     <StageView
       testID={`cabin-${choice.id}`}
-      frame={createCenteredFrame(WHEEL_CENTER, size)}
+      frame={createCenteredFrame(HUB, size)}
       style={[styles.cabin, orbitStyle]}
     >
       <StageImage
@@ -44,24 +60,28 @@ function Cabin({ choice, angle, size, rotation, victoryRotation }) {
   );
 }
 
-/** The wheel at the shared value `rotation`, with an upright cabin for each choice. It spins once when `isCorrect`. */
-export function FerrisWheel({ choices, rotation, isCorrect }) {
+/**
+ * The wheel at the shared value `rotation`, centred in a parent of WHEEL_SIZE,
+ * with an upright cabin for each choice. It spins once when `isCorrect`.
+ */
+export function FerrisWheel({ choices, rotation, pressedIndex, isCorrect }) {
   const victoryRotation = useTimedValue(isCorrect ? 360 : 0, VICTORY_TURN_MS);
   const rimStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${rotation.get() + victoryRotation.get()}deg` }],
   }));
   return (
     <>
-      <StageImage id="wheel_stand" frame={STAND_FRAME} />
       <StageImage id="wheel_frame" frame={RIM_FRAME} style={rimStyle} />
       {choices.map((choice, index) => (
         <Cabin
           key={choice.id}
           choice={choice}
+          index={index}
           angle={(360 * index) / choices.length}
           size={choices.length > 4 ? 66 : 84}
           rotation={rotation}
           victoryRotation={victoryRotation}
+          pressedIndex={pressedIndex}
         />
       ))}
     </>

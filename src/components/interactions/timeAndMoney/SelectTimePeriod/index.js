@@ -7,22 +7,23 @@ import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 import { createCenteredFrame } from '../../../../utils/frames';
 import { AppText } from '../../../shared/AppText';
 import { ConfirmButton } from '../../../stage/ConfirmButton';
+import { getAdjustableProps } from '../../../stage/getAdjustableProps';
 import { GuideHand } from '../../../stage/GuideHand';
 import { useFadeStyle } from '../../../stage/motion';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';
-import { getAdjustableProps } from '../getAdjustableProps';
 import { SignBoard } from '../SignBoard';
 import { FerrisWheel } from './FerrisWheel';
-import { WHEEL_CENTER, WHEEL_RADIUS, useWheel } from './useWheel';
+import { WHEEL_CENTER, WHEEL_RADIUS, WHEEL_SIZE, useWheel } from './useWheel';
 import { WheelClue } from './WheelClue';
 
 const SKY_FRAME = { x: 0, y: 0, width: STAGE_WIDTH, height: STAGE_HEIGHT };
 const NAME_FRAME = { x: 204, y: 24, width: 104, height: 54 };
 const POINTER_FRAME = createCenteredFrame({ x: WHEEL_CENTER.x, y: 98 }, 30);
-const TOUCH_FRAME = createCenteredFrame(WHEEL_CENTER, 268);
+const STAND_FRAME = { x: 80, y: 236, width: 160, height: 142 };
+const WHEEL_FRAME = createCenteredFrame(WHEEL_CENTER, WHEEL_SIZE);
 
 function Sky({ id, isVisible }) {
   const fadeStyle = useFadeStyle(isVisible ? 1 : 0, 500);
@@ -78,19 +79,22 @@ export function SelectTimePeriod({ question, feedback, onAnswer }) {
           </AppText>
         </SignBoard>
       )}
-      <FerrisWheel
-        choices={choices}
-        rotation={wheel.rotation}
-        isCorrect={isCorrect}
-      />
-      <StageImage id="wheel_pointer" frame={POINTER_FRAME} />
+      <StageImage id="wheel_stand" frame={STAND_FRAME} />
       <StageTouchArea
         {...wheel.touchHandlers}
-        {...getAdjustableProps(wheel.stepWheel)}
+        {...getAdjustableProps(selectedName, wheel.stepWheel)}
         testID="wheel"
         label={t('timeAndMoneyGames.wheel')}
-        frame={TOUCH_FRAME}
-      />
+        frame={WHEEL_FRAME}
+      >
+        <FerrisWheel
+          choices={choices}
+          rotation={wheel.rotation}
+          pressedIndex={wheel.pressedIndex}
+          isCorrect={isCorrect}
+        />
+      </StageTouchArea>
+      <StageImage id="wheel_pointer" frame={POINTER_FRAME} />
       <ConfirmButton
         center={WHEEL_CENTER}
         feedback={feedback}

@@ -13,13 +13,15 @@ import { pickInteger } from '../../../../utils/random';
 
 export const WHEEL_CENTER = { x: 160, y: 246 };
 export const WHEEL_RADIUS = 94;
+export const WHEEL_SIZE = 268;
 const MAXIMUM_TAP_ROTATION = 8;
 const SETTLE_SPRING = { duration: 600, dampingRatio: 0.8 };
 
 /**
  * Turns a wheel of `cabinCount` cabins, cabin 0 being on top at rotation 0. A
  * drag settles on the nearest cabin, and a tap brings the tapped one to the
- * top. It starts between two cabins, with a null `selectedIndex`.
+ * top. It starts between two cabins, with a null `selectedIndex`. The shared
+ * value `pressedIndex` is the cabin nearest to a touch, or null.
  */
 export function useWheel({ cabinCount, onSelect }) {
   const { random } = useServices();
@@ -29,6 +31,7 @@ export function useWheel({ cabinCount, onSelect }) {
     selectedIndex: null,
   }));
   const rotation = useSharedValue(settled.rotation);
+  const pressedIndex = useSharedValue(null);
   const drag = useSharedValue({ angle: 0, travel: 0 });
 
   const settleWheel = useLatestCallback(settledRotation => {
@@ -49,7 +52,11 @@ export function useWheel({ cabinCount, onSelect }) {
 
   const handleTouchStart = point => {
     'worklet';
-    drag.set({ angle: getAngleOfPoint(point, WHEEL_CENTER), travel: 0 });
+    const angle = getAngleOfPoint(point, WHEEL_CENTER);
+    drag.set({ angle, travel: 0 });
+    pressedIndex.set(
+      wrapValue(Math.round((angle - rotation.get()) / step), cabinCount),
+    );
   };
 
   const handleTouchMove = point => {
@@ -62,6 +69,7 @@ export function useWheel({ cabinCount, onSelect }) {
 
   const handleTouchEnd = () => {
     'worklet';
+    pressedIndex.set(null);
     const { angle, travel } = drag.get();
     const isTap = travel < MAXIMUM_TAP_ROTATION;
     turnTo(rotation.get() + (isTap ? getShortestRotation(angle, 0) : 0));
@@ -69,6 +77,7 @@ export function useWheel({ cabinCount, onSelect }) {
 
   return {
     rotation,
+    pressedIndex,
     selectedIndex: settled.selectedIndex,
     getCabinAngle: index => settled.rotation + index * step,
     stepWheel: stepCount => turnTo(settled.rotation - stepCount * step),

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { STAGE_HEIGHT, STAGE_WIDTH } from '../../../../config/constants';
+import { createDialLabel } from '../../../../content/courses/timeAndMoney/clockTimes';
 import { EFFECTS } from '../../../../content/sounds';
 import {
   MINUTES_PER_DIAL,
@@ -12,8 +13,10 @@ import {
   wrapValue,
 } from '../../../../domain/dial';
 import { useAudio } from '../../../../hooks/useAudio';
+import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 import { createCenteredFrame } from '../../../../utils/frames';
 import { ConfirmButton } from '../../../stage/ConfirmButton';
+import { getAdjustableProps } from '../../../stage/getAdjustableProps';
 import { GuideHand } from '../../../stage/GuideHand';
 import { useReactionStyle } from '../../../stage/motion';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
@@ -22,7 +25,6 @@ import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';
 import { StageView } from '../../../stage/StageView';
 import { ClockDial, ClockHand } from '../ClockFace';
-import { getAdjustableProps } from '../getAdjustableProps';
 import {
   CLOCK_CENTER,
   CLOCK_FRAME,
@@ -71,6 +73,7 @@ export function SetClock({ question, feedback, onAnswer }) {
   const { t } = useTranslation();
   const { scale } = useStage();
   const { playEffect, speakClips } = useAudio();
+  const { getText } = useLocalizedText();
 
   const announceTime = settledTime => {
     const dialTime = wrapValue(settledTime, MINUTES_PER_DIAL);
@@ -80,6 +83,9 @@ export function SetClock({ question, feedback, onAnswer }) {
   const clock = useClockHands({ ...scene, onSettle: announceTime });
   const time = wrapValue(clock.time, MINUTES_PER_DIAL);
   const pictureMarks = scene.marks.filter(mark => mark.illustration);
+  const timeLabel =
+    scene.marks.find(mark => mark.time === time)?.label ??
+    createDialLabel(time);
   const isUnmoved = time === scene.startTime;
   const isDemonstrating =
     feedback.isGuideVisible && (isUnmoved || time === answer.value);
@@ -101,7 +107,7 @@ export function SetClock({ question, feedback, onAnswer }) {
       ))}
       <StageTouchArea
         {...clock.touchHandlers}
-        {...getAdjustableProps(clock.stepTime)}
+        {...getAdjustableProps(getText(timeLabel), clock.stepTime)}
         testID="clock"
         label={t('timeAndMoneyGames.clock')}
         frame={CLOCK_FRAME}
@@ -111,6 +117,7 @@ export function SetClock({ question, feedback, onAnswer }) {
             key={hand}
             hand={hand}
             time={clock.shownTime}
+            pressedHand={clock.pressedHand}
             size={size}
             hasGrip={clock.movableHands.includes(hand)}
             isActive={hand === clock.activeHand && !isCorrect}

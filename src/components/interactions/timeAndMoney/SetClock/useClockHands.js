@@ -41,13 +41,14 @@ function findGrabbedHand(point, hands, time) {
 
 /**
  * Turns the clock's hands. Touching a hand makes it the active one and drags
- * it; touching elsewhere sends the active hand there. `shownTime` is a shared
- * value, and `time` and `onSettle(time)` follow each release.
+ * it; touching elsewhere sends the active hand there. `shownTime` and
+ * `pressedHand` are shared values; `time` and `onSettle(time)` follow each release.
  */
 export function useClockHands({ startTime, stepMinutes, onSettle }) {
   const hands = stepMinutes < MINUTES_PER_HOUR ? ['hour', 'minute'] : ['hour'];
   const [settled, setSettled] = useState({ time: startTime, hand: 'hour' });
   const shownTime = useSharedValue(startTime);
+  const pressedHand = useSharedValue(null);
   const drag = useSharedValue({
     hand: 'hour',
     time: startTime,
@@ -70,6 +71,7 @@ export function useClockHands({ startTime, stepMinutes, onSettle }) {
       ? previous.time
       : pointHand({ hand, time: previous.time, angle, stepMinutes });
     drag.set({ hand, time, startTime: time, angle });
+    pressedHand.set(hand);
     shownTime.set(withTiming(time, SETTLE_TIMING));
   };
 
@@ -93,6 +95,7 @@ export function useClockHands({ startTime, stepMinutes, onSettle }) {
     const previous = drag.get();
     const time = snapTime({ ...previous, stepMinutes });
     drag.set({ ...previous, time });
+    pressedHand.set(null);
     shownTime.set(withTiming(time, SETTLE_TIMING));
     scheduleOnRN(settleHands, time, previous.hand);
   };
@@ -110,6 +113,7 @@ export function useClockHands({ startTime, stepMinutes, onSettle }) {
     activeHand: settled.hand,
     movableHands: hands,
     shownTime,
+    pressedHand,
     stepTime,
     touchHandlers: {
       onTouchStart: handleTouchStart,
