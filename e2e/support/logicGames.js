@@ -2,7 +2,7 @@
 const { findRoute } = require('../../src/domain/maze');
 const {
   findNearestSolution,
-  turnCommand,
+  turnClockwise,
 } = require('../../src/domain/robotProgram');
 const { getFrameCenter } = require('../../src/utils/frames');
 const { getCellFrame } = require('../../src/utils/gridCells');
@@ -73,11 +73,11 @@ const traceMaze = {
 
 async function repairProgram(page, { scene, answer }) {
   const solution = findNearestSolution(scene.program, answer.value);
-  let { program } = scene;
+  const program = [...scene.program];
   for (const [index, direction] of solution.entries()) {
     while (program[index] !== direction) {
       await tapTestId(page, `choice-command-${index}`);
-      program = turnCommand(program, index);
+      program[index] = turnClockwise(program[index]);
     }
   }
 }

@@ -25,10 +25,8 @@ export function runProgram(board, program) {
   return cells;
 }
 
-export function turnCommand(program, commandIndex) {
-  return program.map((direction, index) =>
-    index === commandIndex ? CLOCKWISE_DIRECTIONS[direction] : direction,
-  );
+export function turnClockwise(direction) {
+  return CLOCKWISE_DIRECTIONS[direction];
 }
 
 /** Returns the longest start of `program` that one of `solutions` shares. */

@@ -1,11 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { COLORS, PALETTE, RADII } from '../../../../config/theme';
 import {
-  findNearestSolution,
-  getValidPrefix,
-} from '../../../../domain/robotProgram';
-import { useAudio } from '../../../../hooks/useAudio';
-import {
   createCenteredFrame,
   getFrameCenter,
   layOutGrid,
@@ -22,21 +17,21 @@ const SLOT_AREA = { x: 74, y: 245, width: 172, height: 48 };
 const ARROW_AREA = { x: 8, y: 309, width: 304, height: 70 };
 export const BUILDER_RUN_CENTER = { x: 286, y: 270 };
 
-/** Arrow keys that append to `program`. `activeIndex` is the command being run. */
+/** A key for each of `choices`, which appends to the program's `arrows`. `activeIndex` is the one being run. */
 export function ProgramBuilder({
-  question,
-  feedback,
-  program,
+  choices,
+  arrows,
+  solution,
   activeIndex,
-  isRunning,
-  onChange,
+  isGuideVisible,
+  isHintVisible,
+  onSetCommand,
+  onUndo,
 }) {
-  const { choices, scene, answer } = question;
-  const { speakClips } = useAudio();
-  const isFull = program.length === scene.length;
+  const isFull = arrows.length === solution.length;
   const slotFrames = layOutGrid({
     area: SLOT_AREA,
-    count: scene.length,
+    count: solution.length,
     gap: 2,
     maximumWidth: 48,
   });
@@ -52,29 +47,23 @@ export function ProgramBuilder({
   });
 
   // In a full program, an arrow replaces the last command.
-  const appendCommand = ({ id, audio }) => {
-    speakClips(audio);
-    onChange([...program.slice(0, scene.length - 1), id]);
-  };
+  const nextIndex = Math.min(arrows.length, solution.length - 1);
 
   const getHandPoint = () => {
     if (
-      feedback.isHintVisible &&
-      getValidPrefix(program, answer.value).length < program.length
+      isHintVisible &&
+      arrows.some(({ id }, index) => id !== solution[index])
     ) {
       return UNDO_CENTER;
     }
     if (isFull) {
       return BUILDER_RUN_CENTER;
     }
-    const direction = findNearestSolution(program, answer.value)[
-      program.length
-    ];
     return getFrameCenter(
-      arrowFrames[choices.findIndex(({ id }) => id === direction)],
+      arrowFrames[choices.findIndex(({ id }) => id === solution[nextIndex])],
     );
   };
-  const isGuiding = feedback.isGuideVisible && (program.length === 0 || isFull);
+  const isGuiding = isGuideVisible && (arrows.length === 0 || isFull);
 
   return (
     <>
@@ -85,11 +74,8 @@ export function ProgramBuilder({
           frame={frame}
           style={[styles.slot, index === activeIndex && styles.activeSlot]}
         >
-          {index < program.length && (
-            <Illustration
-              id={choices.find(({ id }) => id === program[index]).illustration}
-              size="90%"
-            />
+          {index < arrows.length && (
+            <Illustration id={arrows[index].illustration} size="90%" />
           )}
         </StageView>
       ))}
@@ -98,17 +84,15 @@ export function ProgramBuilder({
           key={arrow.id}
           choice={arrow}
           frame={arrowFrames[index]}
-          onPress={() => appendCommand(arrow)}
+          onPress={() => onSetCommand(nextIndex, arrow.id)}
         />
       ))}
       <StageUndoButton
         center={UNDO_CENTER}
-        isDisabled={program.length === 0}
-        onPress={() => onChange(program.slice(0, -1))}
+        isDisabled={arrows.length === 0}
+        onPress={onUndo}
       />
-      {!isRunning && (isGuiding || feedback.isHintVisible) && (
-        <GuideHand points={[getHandPoint()]} />
-      )}
+      {(isGuiding || isHintVisible) && <GuideHand points={[getHandPoint()]} />}
     </>
   );
 }

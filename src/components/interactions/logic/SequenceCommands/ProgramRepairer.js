@@ -1,9 +1,5 @@
 import { Fragment } from 'react';
-import {
-  findNearestSolution,
-  turnCommand,
-} from '../../../../domain/robotProgram';
-import { useAudio } from '../../../../hooks/useAudio';
+import { turnClockwise } from '../../../../domain/robotProgram';
 import { getFrameCenter, layOutGrid } from '../../../../utils/frames';
 import { ChoiceCard } from '../../../stage/ChoiceCard';
 import { GuideHand } from '../../../stage/GuideHand';
@@ -12,47 +8,34 @@ import { NumberTag } from '../../../stage/NumberTag';
 const COMMAND_AREA = { x: 10, y: 238, width: 230, height: 142 };
 export const REPAIRER_RUN_CENTER = { x: 283, y: 309 };
 
-/** The numbered commands of `program`; a tap turns one clockwise. `activeIndex` is the one being run. */
+/** The program's numbered `arrows`; a tap turns one clockwise. `activeIndex` is the one being run. */
 export function ProgramRepairer({
-  question,
-  feedback,
-  program,
+  arrows,
+  solution,
   activeIndex,
-  isRunning,
-  onChange,
+  isUnchanged,
+  isGuideVisible,
+  isHintVisible,
+  onSetCommand,
 }) {
-  const { choices, scene, answer } = question;
-  const { speakClips } = useAudio();
   const frames = layOutGrid({
     area: COMMAND_AREA,
-    count: program.length,
+    count: arrows.length,
     columnCount: 3,
     gap: 6,
   });
-  const findArrow = direction => choices.find(({ id }) => id === direction);
-
-  const handleTurn = index => {
-    const turnedProgram = turnCommand(program, index);
-    speakClips(findArrow(turnedProgram[index]).audio);
-    onChange(turnedProgram);
-  };
-
-  const solution = findNearestSolution(program, answer.value);
-  const bugIndex = program.findIndex(
-    (direction, index) => direction !== solution[index],
-  );
-  const isGuiding =
-    feedback.isGuideVisible && (program === scene.program || bugIndex === -1);
+  const bugIndex = arrows.findIndex(({ id }, index) => id !== solution[index]);
+  const isGuiding = isGuideVisible && (isUnchanged || bugIndex === -1);
 
   return (
     <>
-      {program.map((direction, index) => (
+      {arrows.map((arrow, index) => (
         <Fragment key={index}>
           <ChoiceCard
-            choice={{ ...findArrow(direction), id: `command-${index}` }}
+            choice={{ ...arrow, id: `command-${index}` }}
             frame={frames[index]}
             isHighlighted={index === activeIndex}
-            onPress={() => handleTurn(index)}
+            onPress={() => onSetCommand(index, turnClockwise(arrow.id))}
           />
           <NumberTag
             value={index + 1}
@@ -61,7 +44,7 @@ export function ProgramRepairer({
           />
         </Fragment>
       ))}
-      {!isRunning && (isGuiding || feedback.isHintVisible) && (
+      {(isGuiding || isHintVisible) && (
         <GuideHand
           points={[
             bugIndex === -1

@@ -16,9 +16,9 @@ const STEP_INTERVAL_MS = 450;
 
 /** Build or repair a program of arrows, then run it. The response is the program, sent when the robot stops. */
 export function SequenceCommands({ question, feedback, onAnswer }) {
-  const { scene, answer } = question;
+  const { choices, scene, answer } = question;
   const { board } = scene;
-  const { playEffect } = useAudio();
+  const { playEffect, speakClips } = useAudio();
   const [program, setProgram] = useState(scene.program);
   const [isRunning, setIsRunning] = useState(false);
   const isRepair = scene.program.length > 0;
@@ -26,6 +26,20 @@ export function SequenceCommands({ question, feedback, onAnswer }) {
   const hasCollision = cells.length < program.length;
   // After its moves, a run has one step for the collision, if any, and one to answer.
   const answerStepIndex = cells.length + (hasCollision ? 1 : 0);
+
+  const solution = findNearestSolution(program, answer.value);
+  const findArrow = direction => choices.find(({ id }) => id === direction);
+
+  const setCommand = (index, direction) => {
+    if (!isRunning) {
+      speakClips(findArrow(direction).audio);
+      setProgram([
+        ...program.slice(0, index),
+        direction,
+        ...program.slice(index + 1),
+      ]);
+    }
+  };
 
   const finishRun = () => {
     onAnswer(program);
@@ -49,29 +63,36 @@ export function SequenceCommands({ question, feedback, onAnswer }) {
     ? cells
     : cells.slice(0, stepIndex + 1);
   const isHinting = feedback.isHintVisible && !isRunning;
-  const Editor = isRepair ? ProgramRepairer : ProgramBuilder;
+  const editorProps = {
+    arrows: program.map(findArrow),
+    solution,
+    activeIndex: stepIndex,
+    isGuideVisible: feedback.isGuideVisible && !isRunning,
+    isHintVisible: isHinting,
+    onSetCommand: setCommand,
+  };
 
   return (
     <>
       <DeliveryBoard
         scene={scene}
         robotCell={passedCells.at(-1) ?? board.start}
-        markedCells={
-          isHinting
-            ? runProgram(board, findNearestSolution(program, answer.value))
-            : passedCells
-        }
+        markedCells={isHinting ? runProgram(board, solution) : passedCells}
         isBlocked={hasCollision && stepIndex === cells.length}
         isDelivered={feedback.isCorrect}
       />
-      <Editor
-        question={question}
-        feedback={feedback}
-        program={program}
-        activeIndex={stepIndex}
-        isRunning={isRunning}
-        onChange={changedProgram => !isRunning && setProgram(changedProgram)}
-      />
+      {isRepair ? (
+        <ProgramRepairer
+          {...editorProps}
+          isUnchanged={program === scene.program}
+        />
+      ) : (
+        <ProgramBuilder
+          {...editorProps}
+          choices={choices}
+          onUndo={() => !isRunning && setProgram(program.slice(0, -1))}
+        />
+      )}
       <ConfirmButton
         center={isRepair ? REPAIRER_RUN_CENTER : BUILDER_RUN_CENTER}
         size={64}
