@@ -11,7 +11,7 @@ const {
   submitByDragging,
   submitByTapping,
 } = require('./support/readingGames');
-const { tapTestId } = require('./support/gestures');
+const { dispatchTouch, getCenter, tapTestId } = require('./support/gestures');
 
 /** Returns the moves that join each choice to the next choice's target. */
 function getRotatedMoves({ answer }) {
@@ -71,6 +71,27 @@ test('Picture Magic takes lines drawn by tapping and by dragging', async () => {
 
   expect(stars).toBe(1);
 });
+
+test.each([
+  ['source', ({ choices }) => choices[0].id, 'piece'],
+  ['target', ({ scene }) => scene.targets[0].id, 'zone'],
+])(
+  'a %s card of Picture Magic shrinks at touch-down',
+  async (column, getId, touchPrefix) => {
+    const page = await openQuestions('connect-characters.K1.1');
+    const id = getId(await revealQuestion(page));
+    const card = await page.getByTestId(`${column}-card-${id}`).elementHandle();
+    const center = await getCenter(page, `${touchPrefix}-${id}`);
+
+    await dispatchTouch(page, 'touchStart', [center]);
+
+    await page.waitForFunction(
+      element =>
+        element.getBoundingClientRect().width < element.offsetWidth - 2,
+      card,
+    );
+  },
+);
 
 test('Story Tram takes panels placed by tapping and by dragging', async () => {
   const stars = await playRound(await openQuestions('order-story-panels.N.1'), {

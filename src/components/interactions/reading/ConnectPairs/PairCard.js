@@ -38,6 +38,8 @@ export function PairCard({
   frame,
   isSelected = false,
   isMorphed = false,
+  style,
+  testID,
 }) {
   const faces = [item, ...(item.morphFaces ?? [])];
   const lastIndex = faces.length - 1;
@@ -47,7 +49,11 @@ export function PairCard({
   );
   const revealStyle = useRevealStyle();
   return (
-    <StageView frame={frame} style={[styles.card, revealStyle]}>
+    <StageView
+      testID={testID}
+      frame={frame}
+      style={[styles.card, revealStyle, style]}
+    >
       <StageView
         frame={{ ...frame, x: 0, y: 0 }}
         style={[styles.ground, (isSelected || isMorphed) && styles.highlighted]}

@@ -1,5 +1,9 @@
 import { useEffect, useReducer } from 'react';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { getDistanceToFrame } from '../../../../utils/frames';
@@ -8,12 +12,14 @@ import { StageTouchArea } from '../../../stage/StageTouchArea';
 import { ConnectorDot, ConnectorLine } from './Connector';
 import { PairCard } from './PairCard';
 
+const PRESSED_SCALE = 0.94;
+const PRESS_TIMING = { duration: 80 };
 const SETTLE_TIMING = { duration: 180 };
 
 /**
- * A card whose line follows the finger and then settles on `lineEnd`, or
- * retracts without one. A release inside the card calls `onPress`, and one
- * outside it `onDrop` with the stage point.
+ * A card that shrinks while it is touched. Its line follows the finger and then
+ * settles on `lineEnd`, or retracts without one. A release inside the card calls
+ * `onPress`, and one outside it `onDrop` with the stage point.
  */
 export function SourceCard({
   choice,
@@ -28,6 +34,7 @@ export function SourceCard({
   const start = { x: frame.x + frame.width, y: frame.y + frame.height / 2 };
   const { x, y } = lineEnd ?? start;
   const end = useSharedValue(start);
+  const cardScale = useSharedValue(1);
   const [releaseCount, countRelease] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
@@ -43,6 +50,10 @@ export function SourceCard({
     countRelease();
   });
 
+  const startTouch = () => {
+    'worklet';
+    cardScale.set(withTiming(PRESSED_SCALE, PRESS_TIMING));
+  };
   const moveLine = point => {
     'worklet';
     if (point.x > start.x) {
@@ -51,12 +62,22 @@ export function SourceCard({
   };
   const endTouch = point => {
     'worklet';
+    cardScale.set(withTiming(1, SETTLE_TIMING));
     scheduleOnRN(handleRelease, point);
   };
+  const pressStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: cardScale.get() }],
+  }));
 
   return (
     <>
-      <PairCard item={choice} frame={frame} isSelected={isSelected} />
+      <PairCard
+        testID={`source-card-${choice.id}`}
+        item={choice}
+        frame={frame}
+        isSelected={isSelected}
+        style={pressStyle}
+      />
       <ConnectorLine start={start} end={end} />
       <ConnectorDot center={start} />
       <StageTouchArea
@@ -64,6 +85,7 @@ export function SourceCard({
         aria-selected={isSelected}
         testID={testID}
         frame={frame}
+        onTouchStart={startTouch}
         onTouchMove={moveLine}
         onTouchEnd={endTouch}
       />

@@ -83,13 +83,15 @@ export function ConnectPairs({ question, feedback, onAnswer }) {
       {scene.hasMagicProps && <MagicProps isCorrect={feedback.isCorrect} />}
       {targets.map(target => (
         <Fragment key={target.id}>
-          <PairCard
-            item={target}
-            frame={target.frame}
-            isMorphed={feedback.isCorrect}
-          />
+          <StageButton {...getZoneProps(target)}>
+            <PairCard
+              testID={`target-card-${target.id}`}
+              item={target}
+              frame={{ ...target.frame, x: 0, y: 0 }}
+              isMorphed={feedback.isCorrect}
+            />
+          </StageButton>
           <ConnectorDot center={getLeftAnchor(target)} />
-          <StageButton {...getZoneProps(target)} />
         </Fragment>
       ))}
       {sources.map(source => {
