@@ -19,7 +19,7 @@ import {
 } from '../../../config/theme';
 import { useLocalizedText } from '../../../hooks/useLocalizedText';
 
-const MAXIMUM_FONT_SCALE = 1.6;
+export const MAXIMUM_FONT_SCALE = 1.6;
 
 function Note({ children }) {
   return (
