@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../shared/AppText';
+import { AppText, CHINESE_PATTERN } from '../shared/AppText';
 import { RaisedButton } from '../shared/RaisedButton';
 
 const BORDER_WIDTH = 6;
-const LONG_TITLE_LENGTH = 12;
+const TITLE_SIZE_RATIOS = { chinese: 0.125, latin: 0.105 };
 
 /** A menu card that is all picture, over an optional `title`. `renderPicture(width)` draws it. */
 export function ArtTile({ width, title, renderPicture, ...buttonProps }) {
@@ -22,7 +22,12 @@ export function ArtTile({ width, title, renderPicture, ...buttonProps }) {
         <View style={styles.title}>
           <AppText
             isBold
-            size={width * (title.length > LONG_TITLE_LENGTH ? 0.105 : 0.125)}
+            size={
+              width *
+              TITLE_SIZE_RATIOS[
+                CHINESE_PATTERN.test(title) ? 'chinese' : 'latin'
+              ]
+            }
             align="center"
           >
             {title}

@@ -28,7 +28,7 @@ export function FinishedPicture({
     >
       <Animated.View entering={ZoomIn}>
         <View style={[styles.frame, { borderWidth: 10 * uiScale }]}>
-          {renderPicture(Math.min(width * 0.76, safeHeight * 0.44))}
+          {renderPicture(Math.min(width * 0.76, safeHeight * 0.5))}
         </View>
       </Animated.View>
       <View style={styles.buttons}>

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FONTS } from '../../config/fonts';
+import { COLORS, RADII } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../shared/AppText';
 
@@ -10,8 +11,8 @@ export function ToolName({ label }) {
   const { width, uiScale } = useLayout();
   const isNarrow = width < NARROW_WIDTH;
   return (
-    <View testID="tool-name">
-      <AppText isBold size={(isNarrow ? 19 : 24) * uiScale} align="center">
+    <View testID="tool-name" style={[styles.label, !isNarrow && styles.padded]}>
+      <AppText isBold size={(isNarrow ? 18 : 24) * uiScale} align="center">
         {label.zhHant}
       </AppText>
       <AppText
@@ -24,3 +25,14 @@ export function ToolName({ label }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Opaque, so that the backdrop's bunting does not cross the text.
+  label: {
+    alignSelf: 'center',
+    paddingVertical: 2,
+    borderRadius: RADII.chip,
+    backgroundColor: COLORS.background,
+  },
+  padded: { paddingHorizontal: 12 },
+});

@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { BackButton } from '../../components/shared/BackButton';
 import { ChildScreenLayout } from '../../components/shared/ChildScreenLayout';
 import { DinoMessage } from '../../components/shared/DinoMessage';
-import { TONES } from '../../config/theme';
+import { TONES, TOUCH_TARGETS } from '../../config/theme';
 import { findContentItem } from '../../content/catalog';
 import { TRACING_SPEECH } from '../../content/characters/tracingSpeech';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
 import { useContentStatus } from '../../hooks/useContentStatus';
+import { useLayout } from '../../hooks/useLayout';
 import { LockedScreen } from '../LockedScreen';
 import { GlyphSequence } from './components/GlyphSequence';
 
 function NothingToWrite() {
   const { t } = useTranslation();
+  const { uiScale } = useLayout();
   useSpeechOnFocus(TRACING_SPEECH.nothingToWrite);
   return (
     <ChildScreenLayout backdrop="backdrop_meadow">
@@ -22,7 +24,11 @@ function NothingToWrite() {
         title={t('handwriting.empty.title')}
         message={t('handwriting.empty.message')}
       >
-        <BackButton testID="leave-pad" tone={TONES.accent} />
+        <BackButton
+          testID="leave-pad"
+          size={TOUCH_TARGETS.child * uiScale}
+          tone={TONES.accent}
+        />
       </DinoMessage>
     </ChildScreenLayout>
   );

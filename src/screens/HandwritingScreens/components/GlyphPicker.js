@@ -8,7 +8,7 @@ import {
   EDGE_HEIGHT,
   RaisedButton,
 } from '../../../components/shared/RaisedButton';
-import { FONT_SIZES, RADII, TONES } from '../../../config/theme';
+import { FONT_SIZES, RADII, TONES, TOUCH_TARGETS } from '../../../config/theme';
 import { TRACING_SPEECH } from '../../../content/characters/tracingSpeech';
 import { useSpeechOnFocus } from '../../../hooks/useAudio';
 import { useLayout } from '../../../hooks/useLayout';
@@ -41,6 +41,7 @@ export function GlyphPicker({
           testID="close-glyph-picker"
           icon="icon_close"
           label={t('common.close')}
+          size={TOUCH_TARGETS.child * uiScale}
           onPress={onClose}
         />
       </View>

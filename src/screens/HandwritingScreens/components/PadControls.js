@@ -20,12 +20,12 @@ export function PadControls({
   onNext,
 }) {
   const { t } = useTranslation();
-  const { buttonSize, dinoSize, gap } = layout;
+  const { buttonSize, buttonGap, dinoSize } = layout;
   const isComplete = phase === 'complete';
   return (
     <View style={styles.row}>
       <Dino pose={POSE_BY_PHASE[phase]} size={dinoSize} />
-      <View style={[styles.buttons, { gap: gap / 2 }]}>
+      <View style={[styles.buttons, { gap: buttonGap }]}>
         <IconButton
           testID="choose-glyph"
           icon="icon_glyph_grid"

@@ -28,6 +28,7 @@ export function SetComplete({ system, glyphs, onReplay }) {
     <View testID="set-complete" style={styles.screen}>
       <LightStatusBar />
       <Backdrop id="backdrop_celebration" />
+      <Confetti />
       <ScrollView contentContainerStyle={[styles.content, padding]}>
         <AppText
           role="heading"
@@ -58,7 +59,6 @@ export function SetComplete({ system, glyphs, onReplay }) {
           />
         </View>
       </ScrollView>
-      <Confetti />
     </View>
   );
 }

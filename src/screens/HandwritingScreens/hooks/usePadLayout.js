@@ -13,6 +13,7 @@ export function usePadLayout() {
   const { width, safeHeight, uiScale, isCompact } = useLayout();
   const gap = (isCompact ? 8 : 14) * uiScale;
   const buttonSize = TOUCH_TARGETS.child * uiScale;
+  const buttonGap = 8 * uiScale;
   const buttonRowHeight = buttonSize + EDGE_HEIGHT;
   const cardHeight = (isCompact ? 78 : 112) * uiScale;
   const availableWidth = width - 2 * SCREEN_MARGIN * uiScale;
@@ -32,10 +33,10 @@ export function usePadLayout() {
   const dinoSize = Math.min(
     MAXIMUM_DINO_SIZE * uiScale,
     heightBelowCard - padSize,
-    contentWidth - 3 * (buttonSize + gap / 2),
+    contentWidth - 3 * (buttonSize + buttonGap),
   );
   return {
-    gap,
+    buttonGap,
     buttonSize,
     cardHeight,
     contentWidth,

@@ -21,19 +21,17 @@ import { MAXIMUM_DRAWING_COUNT } from '../../../domain/drawing';
 import { useAudio } from '../../../hooks/useAudio';
 import { useLayout } from '../../../hooks/useLayout';
 import { DiscardDialog } from './components/DiscardDialog';
+import { EmptyGallery } from './components/EmptyGallery';
 import { GalleryNotice } from './components/GalleryNotice';
 import { GalleryTile } from './components/GalleryTile';
 
 const { speech } = DRAWING_TOY;
 
-function getNoticeKey({ drawingCount, isPickingDiscard }) {
+function getNoticeKey({ isFull, isPickingDiscard }) {
   if (isPickingDiscard) {
     return 'pickToDiscard';
   }
-  if (drawingCount >= MAXIMUM_DRAWING_COUNT) {
-    return 'galleryFull';
-  }
-  return drawingCount === 0 ? 'emptyGallery' : null;
+  return isFull ? 'galleryFull' : null;
 }
 
 export function DrawingGalleryScreen({ navigation }) {
@@ -121,7 +119,7 @@ export function DrawingGalleryScreen({ navigation }) {
       />
     );
 
-  const noticeKey = getNoticeKey({ drawingCount, isPickingDiscard });
+  const noticeKey = getNoticeKey({ isFull, isPickingDiscard });
   return (
     <ToyMenu
       toy={DRAWING_TOY}
@@ -141,11 +139,15 @@ export function DrawingGalleryScreen({ navigation }) {
         )
       }
     >
-      <TileGrid
-        header={noticeKey && <GalleryNotice noticeKey={noticeKey} />}
-        items={[newId, ...drawingIds]}
-        renderTile={renderTile}
-      />
+      {drawingCount === 0 ? (
+        <EmptyGallery renderNewTile={renderNewTile} />
+      ) : (
+        <TileGrid
+          header={noticeKey && <GalleryNotice noticeKey={noticeKey} />}
+          items={[newId, ...drawingIds]}
+          renderTile={renderTile}
+        />
+      )}
       {discardId !== null && (
         <DiscardDialog
           drawingId={discardId}

@@ -18,7 +18,10 @@ export function JigsawPicturesScreen({ navigation }) {
       testID={`picture-${id}`}
       title={getText(title)}
       width={width}
-      renderPicture={size => <Illustration id={illustration} size={size} />}
+      renderPicture={size => (
+        // Android would otherwise decode each picture at full size, 4 MB.
+        <Illustration id={illustration} size={size} resizeMethod="resize" />
+      )}
       onPress={() => navigation.navigate(ROUTES.jigsaw, { pictureId: id })}
     />
   );

@@ -13,11 +13,14 @@ import { BOARD } from '../../../../components/jigsaw/jigsawLayout';
 import { useStage } from '../../../../components/stage/StageContext';
 import { StageImage } from '../../../../components/stage/StageImage';
 import { StageView } from '../../../../components/stage/StageView';
+import { createCenteredFrame, getFrameCenter } from '../../../../utils/frames';
 
 const CYCLE_DURATION_MS = 6000;
 const CAMERA_ZOOM = 0.12;
 const VISITOR_SIZE = 44;
-const PICTURE_FRAME = { ...BOARD, x: 0, y: 0 };
+// Larger than the board, to cover the outlines of the edge pieces.
+const SCENE_FRAME = createCenteredFrame(getFrameCenter(BOARD), BOARD.width + 2);
+const PICTURE_FRAME = { ...SCENE_FRAME, x: 0, y: 0 };
 const VISITOR_FRAME = { x: 0, y: 0, width: VISITOR_SIZE, height: VISITOR_SIZE };
 // `lane` is a share of the picture's side, and `phase` a share of the cycle.
 const VISITORS = [
@@ -36,7 +39,7 @@ function Visitor({ picture, lane, phase, cycle }) {
     const progress = Math.max(0, cycle.get() - phase) % 1;
     const sway = Math.sin(progress * 4 * Math.PI);
     const travel = motion === 'rise' ? 1 - progress : progress;
-    const along = travel * (BOARD.width + VISITOR_SIZE) - VISITOR_SIZE;
+    const along = travel * (SCENE_FRAME.width + VISITOR_SIZE) - VISITOR_SIZE;
     const across = lane * BOARD.width + 8 * sway;
     const isCrossing = motion === 'cross';
     return {
@@ -86,7 +89,11 @@ export function FinishedScene({ picture, isPlaying }) {
   }));
 
   return (
-    <StageView testID="jigsaw-finished" frame={BOARD} style={styles.scene}>
+    <StageView
+      testID="jigsaw-finished"
+      frame={SCENE_FRAME}
+      style={styles.scene}
+    >
       <StageImage
         id={picture.illustration}
         frame={PICTURE_FRAME}

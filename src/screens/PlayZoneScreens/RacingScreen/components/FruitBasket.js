@@ -19,7 +19,7 @@ export function FruitBasket({ rows }) {
       aria-label={t('actionToys.racing.fruitCount', {
         fruitCount: rows.length,
       })}
-      style={styles.basket}
+      style={[styles.basket, { marginHorizontal: SCREEN_MARGIN * uiScale }]}
     >
       {rows.map(({ word }, index) => (
         <Illustration key={index} id={word.illustration} size={size} />
@@ -33,7 +33,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignSelf: 'flex-end',
     marginTop: 6,
-    marginHorizontal: SCREEN_MARGIN,
     paddingHorizontal: SCREEN_MARGIN / 2,
     paddingVertical: 3,
     borderRadius: RADII.pill,
