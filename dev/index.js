@@ -12,6 +12,7 @@ import { createNavigationState } from './samples/createNavigationState';
 import { createBillingStandIns } from './standIns/billingStandIns';
 import { createMemoryStorage } from './standIns/createMemoryStorage';
 import { createDocumentStandIns } from './standIns/documentStandIns';
+import { emulateFontScale } from './standIns/emulateFontScale';
 import { PreviewGradient } from './standIns/PreviewGradient';
 import { PreviewMedia } from './standIns/PreviewMedia';
 import { STORAGE_FAULTS } from './standIns/storageFaults';
@@ -49,6 +50,9 @@ async function startPreview() {
   const Preview = () => (
     <App services={services} initialNavigationState={initialNavigationState} />
   );
+  if (query.fontScale) {
+    emulateFontScale(Number(query.fontScale));
+  }
   setWasmUrl('/dotlottie-player.wasm');
   AppRegistry.registerComponent('Preview', () => Preview);
   AppRegistry.runApplication('Preview', {
