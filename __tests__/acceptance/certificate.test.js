@@ -74,6 +74,15 @@ test('the nickname is escaped in the page and absent from the file name', async 
   expect(fileName).toBe('dino-steps-certificate-K2');
 });
 
+// react-native-html-to-pdf logs the page on Android, and logcat keeps its first 4 KB.
+test('the nickname comes after an embedded font, beyond what logcat keeps', async () => {
+  const { html } = await shareCertificate();
+
+  const [textBeforeNickname] = html.split('美美');
+
+  expect(textBeforeNickname).toContain('asset:font/');
+});
+
 test('a failure offers a retry, which shares the certificate', async () => {
   const documents = await openCertificate();
   jest.spyOn(documents, 'sharePdf').mockRejectedValueOnce(new Error('ENOSPC'));
