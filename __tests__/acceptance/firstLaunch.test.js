@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { pressTestId } from '../support/actions';
 import { readStoredState, renderApp } from '../support/renderApp';
 
@@ -53,3 +54,21 @@ test.each([
     expect(screen.getByTestId('nickname')).toHaveDisplayValue(typed);
   },
 );
+
+test('VoiceOver announces a nickname error', async () => {
+  await renderApp({ sample: 'empty' });
+
+  await saveNickname('');
+
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenLastCalledWith('Please type a nickname.', { queue: true });
+});
+
+test('on iOS the form scrolls its focused field clear of the keyboard', async () => {
+  await renderApp({ sample: 'empty' });
+
+  const { props } = screen.UNSAFE_getByType(ScrollView);
+
+  expect(props.automaticallyAdjustKeyboardInsets).toBe(true);
+});

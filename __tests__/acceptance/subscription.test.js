@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 import { createFakeBilling } from '../../dev/billing.fake';
 import { DAY_MS } from '../../dev/samples/sampleActions';
 import { ROUTES } from '../../src/config/routeNames';
@@ -94,6 +95,16 @@ test('a failed purchase shows the retry message', async () => {
   await pressTestId('subscribe');
 
   expect(screen.getByText(RETRY_MESSAGE)).toBeVisible();
+});
+
+test('the outcome of a purchase cannot scroll out of view', async () => {
+  await openSheet({ billingOutcome: 'failed' });
+  await pressTestId('subscribe');
+
+  const scrollView = screen.UNSAFE_getAllByType(ScrollView).at(-1);
+
+  expect(within(scrollView).getByTestId('subscribe')).toBeVisible();
+  expect(within(scrollView).queryByText(RETRY_MESSAGE)).toBeNull();
 });
 
 test('a slow purchase disables the buttons, and counts as failed after 20 s', async () => {

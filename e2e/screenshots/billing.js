@@ -21,7 +21,7 @@ const showSheet = (name, overrides, { tapId, shownId } = {}) => ({
 });
 
 const showOutcome = (name, billing, tapId = 'subscribe') =>
-  showSheet(name, { billing }, { tapId, shownId: `billing-${name}` });
+  showSheet(name, { billing }, { tapId });
 
 module.exports = [
   showSheet('plans', {}),

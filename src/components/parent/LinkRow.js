@@ -5,14 +5,15 @@ import { Illustration } from '../shared/Illustration';
 import { TapTarget } from '../shared/TapTarget';
 import { useIsTextCramped } from './useIsTextCramped';
 
-/** A row of a parent card that opens something. */
-export function LinkRow({ icon, title, caption, ...tapProps }) {
+/** A row of a parent card that opens something. Pass `isExpanded` if that opens beneath it. */
+export function LinkRow({ icon, title, caption, isExpanded, ...tapProps }) {
   const isTextCramped = useIsTextCramped();
   return (
     <TapTarget
       label={caption ? `${title}, ${caption}` : title}
+      aria-expanded={isExpanded}
       pressedScale={0.98}
-      style={styles.row}
+      style={[styles.row, isTextCramped && styles.tallRow]}
       {...tapProps}
     >
       {icon && !isTextCramped && <Illustration id={icon} size={40} />}
@@ -24,7 +25,11 @@ export function LinkRow({ icon, title, caption, ...tapProps }) {
           </AppText>
         )}
       </View>
-      <Illustration id="icon_chevron" size={20} />
+      <Illustration
+        id="icon_chevron"
+        size={20}
+        style={isExpanded && styles.expandedChevron}
+      />
     </TapTarget>
   );
 }
@@ -36,5 +41,7 @@ const styles = StyleSheet.create({
     gap: 12,
     minHeight: TOUCH_TARGETS.parent,
   },
+  tallRow: { paddingVertical: 8 },
   texts: { flex: 1 },
+  expandedChevron: { transform: [{ rotate: '90deg' }] },
 });

@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, FONT_SIZES, PALETTE, RADII } from '../../config/theme';
 import { AppText } from '../shared/AppText';
 import { Illustration } from '../shared/Illustration';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A message that screen readers announce. `children` may be a button that acts on it. */
 export function Notice({ message, icon = 'icon_warning', testID, children }) {
+  useAnnouncement(message);
   return (
     <View testID={testID} style={styles.notice}>
       <View accessible role="alert" aria-live="polite" style={styles.row}>

@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { COLORS, RADII, TOUCH_TARGETS } from '../../config/theme';
 import { AppText } from '../shared/AppText';
 import { TapTarget } from '../shared/TapTarget';
+import { useIsTextCramped } from './useIsTextCramped';
 
 /** Radio buttons in a wrapping row. Each of `options` is `{ value, label, caption }`. */
 export function OptionPicker({ options, value, onChange, testIDPrefix }) {
+  const isTextCramped = useIsTextCramped();
   return (
     <View role="radiogroup" style={styles.row}>
       {options.map(option => {
@@ -16,8 +18,16 @@ export function OptionPicker({ options, value, onChange, testIDPrefix }) {
             testID={`${testIDPrefix}-${option.value}`}
             role="radio"
             aria-checked={isSelected}
-            label={option.label}
-            style={[styles.option, isSelected && styles.selectedOption]}
+            label={
+              option.caption
+                ? `${option.label}, ${option.caption}`
+                : option.label
+            }
+            style={[
+              styles.option,
+              isTextCramped && styles.twoColumnOption,
+              isSelected && styles.selectedOption,
+            ]}
             onPress={() => onChange(option.value)}
           >
             <AppText isBold size={16} color={color}>
@@ -48,5 +58,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.chip,
     backgroundColor: COLORS.primarySurface,
   },
+  twoColumnOption: { minWidth: '40%' },
   selectedOption: { backgroundColor: COLORS.colorPrimary },
 });

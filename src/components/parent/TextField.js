@@ -1,16 +1,20 @@
+import { useContext } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONTS } from '../../config/fonts';
 import { COLORS, FONT_SIZES, PALETTE, RADII } from '../../config/theme';
-import { AppText } from '../shared/AppText';
+import { AppText, MaximumFontScaleContext } from '../shared/AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 /** A text input with its `error` beneath it. `label` names it for screen readers. */
 export function TextField({ label, error, style, ...inputProps }) {
+  const maximumFontScale = useContext(MaximumFontScaleContext);
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <TextInput
         aria-label={label}
         autoCorrect={false}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maximumFontScale}
         placeholderTextColor={COLORS.textSecondary}
         style={[styles.input, error && styles.invalidInput, style]}
         {...inputProps}

@@ -1,13 +1,12 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Caption } from '../../components/parent/Caption';
 import { LanguagePicker } from '../../components/parent/LanguagePicker';
 import { ParentScreenLayout } from '../../components/parent/ParentScreenLayout';
 import { ProfileFields } from '../../components/profile/ProfileFields';
 import { useCreateProfile } from '../../components/profile/useCreateProfile';
 import { useProfileDraft } from '../../components/profile/useProfileDraft';
-import { AppText } from '../../components/shared/AppText';
 import { PillButton } from '../../components/shared/PillButton';
-import { COLORS, FONT_SIZES } from '../../config/theme';
 import { SPEECH } from '../../content/sounds';
 import { useSpeechOnFocus } from '../../hooks/useAudio';
 
@@ -40,13 +39,7 @@ export function FirstLaunchScreen() {
         label={t('profile.start')}
         onPress={saveProfile}
       />
-      <AppText
-        size={FONT_SIZES.caption}
-        color={COLORS.textSecondary}
-        align="center"
-      >
-        {t('profile.privacy')}
-      </AppText>
+      <Caption align="center">{t('profile.privacy')}</Caption>
     </ParentScreenLayout>
   );
 }

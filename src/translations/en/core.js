@@ -46,7 +46,7 @@ export const core = {
   profile: {
     welcome: 'Welcome! Who is playing?',
     nickname: 'Child’s nickname',
-    nicknamePlaceholder: 'For example, Mei',
+    nicknamePlaceholder: 'e.g. Mei',
     nicknameError: {
       empty: 'Please type a nickname.',
       tooLong: 'Please use {{maximum}} characters or fewer.',
@@ -56,7 +56,7 @@ export const core = {
     classCaption: 'You can change it later',
     ages: { N: 'age 2–3', K1: 'age 3–4', K2: 'age 4–5', K3: 'age 5–6' },
     start: 'Let’s start',
-    privacy: 'No account and no adverts. Progress stays on this device.',
+    privacy: 'No account and no adverts.\nProgress stays on this device.',
     add: 'Add a child',
     edit: 'Edit profile',
     delete: 'Delete this profile',

@@ -65,7 +65,7 @@ export const report = {
     busy: 'Preparing the PDF…',
     failed:
       'The certificate could not be prepared. Check that this device has free space.',
-    note: 'An A4 PDF, made on this device. No internet is needed.',
+    note: 'An A4 PDF, made on this device.\nNo internet is needed.',
     remaining:
       '{{completedCount}} of {{itemCount}} stages done. Finish them all for a certificate of completion.',
     emptyTitle: 'No certificate yet',

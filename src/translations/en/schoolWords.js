@@ -5,7 +5,7 @@ export const schoolWords = {
     field: 'This week’s words',
     fieldCaption:
       'Type or paste them in Chinese or English, with spaces, commas or new lines between.',
-    placeholder: 'For example: 蘋果、爸爸, cat, ice cream',
+    placeholder: 'e.g. 蘋果, cat, ice cream',
     clear: 'Clear',
     tooMany:
       'That is {{total}} words, and a list holds {{maximum}}. Remove {{excess}} to save it. Your text is still here.',
@@ -36,8 +36,9 @@ export const schoolWords = {
   picker: {
     title: 'Pick from pictures',
     search: 'Search words',
+    noResultsTitle: 'No word matches',
     noResults:
-      'No word matches. Try part of it, in Chinese or English. You can still type it into the list.',
+      'Try part of it, in Chinese or English. You can still type it into the list.',
     tooMany: 'The limit is {{maximum}}. Remove {{excess}}.',
     done: 'Done',
   },

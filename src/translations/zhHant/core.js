@@ -53,7 +53,7 @@ export const core = {
     classCaption: '之後可以更改',
     ages: { N: '2–3 歲', K1: '3–4 歲', K2: '4–5 歲', K3: '5–6 歲' },
     start: '開始學習',
-    privacy: '毋須帳戶，沒有廣告。學習紀錄只存於這部裝置。',
+    privacy: '毋須帳戶，沒有廣告。\n學習紀錄只存於這部裝置。',
     add: '新增小朋友',
     edit: '編輯檔案',
     delete: '刪除這個檔案',

@@ -4,7 +4,7 @@ export const schoolWords = {
     title: '學校詞語',
     field: '本週詞語',
     fieldCaption: '輸入或貼上中英文詞語，以空格、逗號或分行隔開。',
-    placeholder: '例如：蘋果、爸爸、cat、ice cream',
+    placeholder: '例如：蘋果、cat、ice cream',
     clear: '清除',
     tooMany:
       '現有 {{total}} 個詞語，詞語表最多可放 {{maximum}} 個。請刪去 {{excess}} 個再儲存，已輸入的文字仍然保留。',
@@ -33,8 +33,8 @@ export const schoolWords = {
   picker: {
     title: '看圖挑選詞語',
     search: '搜尋詞語',
-    noResults:
-      '找不到這個詞語。可試試輸入部分中文或英文，或返回詞語表直接輸入。',
+    noResultsTitle: '找不到這個詞語',
+    noResults: '可試試輸入部分中文或英文，或返回詞語表直接輸入。',
     tooMany: '最多 {{maximum}} 個，請刪去 {{excess}} 個。',
     done: '完成',
   },

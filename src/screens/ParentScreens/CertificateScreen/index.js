@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { EmptyCard } from '../../../components/parent/EmptyCard';
 import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayout';
@@ -33,6 +34,7 @@ export function CertificateScreen({ navigation }) {
             nickname: profile.nickname,
             chapter: getText(CHAPTERS[1].title),
           })}
+          style={styles.emptyCard}
         >
           <PillButton
             label={t('report.firstDay.action')}
@@ -43,3 +45,7 @@ export function CertificateScreen({ navigation }) {
     </ParentScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  emptyCard: { marginVertical: 'auto' },
+});

@@ -34,7 +34,7 @@ export function LicencesScreen() {
                 testID={`licence-${name}`}
                 title={name}
                 caption={licence}
-                aria-expanded={name === expandedName}
+                isExpanded={name === expandedName}
                 onPress={() =>
                   setExpandedName(name === expandedName ? null : name)
                 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { DiscardChangesDialog } from '../../../components/parent/DiscardChangesDialog';
+import { EmptyCard } from '../../../components/parent/EmptyCard';
 import { Notice } from '../../../components/parent/Notice';
 import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayout';
 import { PillButton } from '../../../components/shared/PillButton';
@@ -66,9 +67,10 @@ export function SchoolWordListScreen({ navigation }) {
     >
       <WordListEditor draft={draft} />
       {!hasWords && (
-        <Notice
+        <EmptyCard
           testID="word-list-empty"
-          icon="schoolbag"
+          illustration="schoolbag"
+          title={t('schoolWords.child.emptyTitle')}
           message={t('schoolWords.list.empty')}
         />
       )}

@@ -21,7 +21,23 @@ import { useBillingRequest } from './hooks/useBillingRequest';
 
 const STORE = Platform.OS === 'ios' ? 'appStore' : 'playStore';
 // A cancelled purchase and a success need no message of their own.
-const REPORTED_OUTCOMES = ['failed', 'none', 'offline', 'pending'];
+const REPORTED_OUTCOMES = ['busy', 'failed', 'none', 'offline', 'pending'];
+
+function RequestOutcome({ outcome, storeName }) {
+  const { t } = useTranslation();
+  return outcome === 'busy' ? (
+    <Progress
+      testID="billing-busy"
+      message={t('billing.busy', { storeName })}
+    />
+  ) : (
+    <Notice
+      testID={`billing-${outcome}`}
+      icon={outcome === 'pending' ? 'clock' : undefined}
+      message={t(`billing.outcome.${outcome}`)}
+    />
+  );
+}
 
 function SubscriptionSheet({ navigation, status }) {
   const { t } = useTranslation();
@@ -35,6 +51,11 @@ function SubscriptionSheet({ navigation, status }) {
       title={t('parent.subscription')}
       subtitle={t('billing.subtitle')}
       illustration={isSubscribed ? 'dino_cheer' : 'dino_key'}
+      footer={
+        REPORTED_OUTCOMES.includes(outcome) && (
+          <RequestOutcome outcome={outcome} storeName={storeName} />
+        )
+      }
     >
       {status !== 'free' && (
         <Notice
@@ -49,19 +70,6 @@ function SubscriptionSheet({ navigation, status }) {
           storeName={storeName}
           isBusy={isBusy}
           onSubscribe={productId => runRequest(purchasePlan(productId))}
-        />
-      )}
-      {isBusy && (
-        <Progress
-          testID="billing-busy"
-          message={t('billing.busy', { storeName })}
-        />
-      )}
-      {REPORTED_OUTCOMES.includes(outcome) && (
-        <Notice
-          testID={`billing-${outcome}`}
-          icon={outcome === 'pending' ? 'clock' : undefined}
-          message={t(`billing.outcome.${outcome}`)}
         />
       )}
       <PillButton

@@ -2,18 +2,16 @@ import { CommonActions } from '@react-navigation/native';
 import xorBy from 'lodash/xorBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import useLatestCallback from 'use-latest-callback';
-import { Notice } from '../../../components/parent/Notice';
-import { MaximumFontScaleContext } from '../../../components/shared/AppText';
-import { Gradient } from '../../../components/shared/Gradient';
-import { LightStatusBar } from '../../../components/shared/LightStatusBar';
+import { EmptyCard } from '../../../components/parent/EmptyCard';
 import {
-  GRADIENTS,
-  MAXIMUM_CONTENT_WIDTH,
-  SCREEN_MARGIN,
-} from '../../../config/theme';
+  COLUMN_STYLE,
+  KEYBOARD_SCROLL_PROPS,
+  ParentScreenFrame,
+} from '../../../components/parent/ParentScreenFrame';
+import { SCREEN_MARGIN } from '../../../config/theme';
 import { PICKER_TOPICS } from '../../../content/schoolWords/topics';
 import { searchVocabulary } from '../../../domain/vocabularySearch';
 import {
@@ -25,7 +23,6 @@ import { PickerFooter } from './components/PickerFooter';
 import { PickerHeader } from './components/PickerHeader';
 import { WordRow } from './components/WordRow';
 
-const MAXIMUM_FONT_SCALE = 1.5;
 const [ALL_TOPICS] = PICKER_TOPICS;
 
 /**
@@ -66,46 +63,40 @@ export function VocabularyPickerScreen({ navigation, route }) {
   );
 
   return (
-    <MaximumFontScaleContext value={MAXIMUM_FONT_SCALE}>
-      <View testID="vocabulary-picker" style={styles.screen}>
-        <LightStatusBar />
-        <Gradient colors={GRADIENTS.warm} style={StyleSheet.absoluteFill} />
+    <ParentScreenFrame
+      testID="vocabulary-picker"
+      header={
         <PickerHeader
           {...filter}
           onQueryChange={query => setFilter({ query, topic: ALL_TOPICS })}
           onTopicSelect={topic => setFilter({ query: '', topic })}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-          <FlatList
-            key={`${filter.topic.id}/${filter.query}`}
-            data={words}
-            renderItem={renderWord}
-            windowSize={5}
-            keyboardShouldPersistTaps="handled"
-            keyboardDismissMode="on-drag"
-            contentContainerStyle={styles.list}
-            ListEmptyComponent={
-              <Notice
-                testID="no-search-results"
-                icon="dino_think"
-                message={t('schoolWords.picker.noResults')}
-              />
-            }
-          />
-        </KeyboardAvoidingView>
+      }
+      footer={
         <PickerFooter wordCount={entries.length} onDone={finishPicking} />
-      </View>
-    </MaximumFontScaleContext>
+      }
+    >
+      <FlatList
+        key={`${filter.topic.id}/${filter.query}`}
+        data={words}
+        renderItem={renderWord}
+        windowSize={5}
+        {...KEYBOARD_SCROLL_PROPS}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.list}
+        ListEmptyComponent={
+          <EmptyCard
+            testID="no-search-results"
+            illustration="dino_think"
+            title={t('schoolWords.picker.noResultsTitle')}
+            message={t('schoolWords.picker.noResults')}
+          />
+        }
+      />
+    </ParentScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  list: {
-    alignSelf: 'center',
-    gap: 10,
-    width: '100%',
-    maxWidth: MAXIMUM_CONTENT_WIDTH,
-    padding: SCREEN_MARGIN,
-  },
+  list: { ...COLUMN_STYLE, gap: 10, paddingVertical: SCREEN_MARGIN },
 });

@@ -12,6 +12,7 @@ const KEY_ROWS = [
   ['7', '8', '9'],
   ['erase', '0', 'submit'],
 ];
+const MAXIMUM_DIGIT_FONT_SCALE = 1.5;
 const ACTION_KEYS = {
   erase: { icon: 'icon_backspace', tone: TONES.violet },
   submit: { icon: 'icon_tick', tone: TONES.action },
@@ -36,9 +37,13 @@ export function NumberPad({ onKeyPress }) {
         onPress={() => onKeyPress(key)}
       >
         {action ? (
-          <Illustration id={action.icon} size={34} />
+          <Illustration id={action.icon} size={34 * uiScale} />
         ) : (
-          <AppText isBold size={FONT_SIZES.title}>
+          <AppText
+            isBold
+            size={FONT_SIZES.title * uiScale}
+            maxFontSizeMultiplier={MAXIMUM_DIGIT_FONT_SCALE}
+          >
             {key}
           </AppText>
         )}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Caption } from '../../../../components/parent/Caption';
 import { ParentCard } from '../../../../components/parent/ParentCard';
+import { useIsTextCramped } from '../../../../components/parent/useIsTextCramped';
 import { AppText } from '../../../../components/shared/AppText';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { MAXIMUM_CONTENT_WIDTH } from '../../../../config/theme';
@@ -50,9 +51,10 @@ function RevisionSection({ type, ...listProps }) {
 function NothingToRevise({ nickname }) {
   const { t } = useTranslation();
   const masteredCount = useSelector(selectMasteredCount);
+  const isTextCramped = useIsTextCramped();
   return (
     <ParentCard testID="revision" style={styles.nothing}>
-      <Illustration id="dino_cheer" size={72} />
+      {!isTextCramped && <Illustration id="dino_cheer" size={72} />}
       <View style={styles.nothingTexts}>
         <AppText role="heading" isBold>
           {t('report.revision.nothing')}

@@ -13,10 +13,13 @@ import {
   TOUCH_TARGETS,
 } from '../../../../config/theme';
 import { MAXIMUM_SCHOOL_WORD_COUNT } from '../../../../domain/schoolWords';
+import { useLayout } from '../../../../hooks/useLayout';
 
 /** The text field of `draft`, a result of useWordListDraft, with its buttons. */
 export function WordListEditor({ draft }) {
   const { t } = useTranslation();
+  const { uiScale } = useLayout();
+  const inputHeights = { minHeight: 112 * uiScale, maxHeight: 180 * uiScale };
   const counts = {
     total: draft.entries.length,
     maximum: MAXIMUM_SCHOOL_WORD_COUNT,
@@ -47,10 +50,10 @@ export function WordListEditor({ draft }) {
           autoCapitalize="none"
           value={draft.text}
           onChangeText={draft.setText}
-          style={styles.input}
+          style={[styles.input, inputHeights]}
         />
         <View style={styles.footer}>
-          <Caption testID="word-count">
+          <Caption testID="word-count" style={styles.count}>
             {t('schoolWords.wordCount', counts)}
           </Caption>
           {draft.text !== '' && (
@@ -88,8 +91,6 @@ export function WordListEditor({ draft }) {
 
 const styles = StyleSheet.create({
   input: {
-    minHeight: 112,
-    maxHeight: 180,
     paddingTop: 12,
     paddingBottom: 12,
     fontSize: FONT_SIZES.body,
@@ -98,10 +99,10 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-between',
     minHeight: TOUCH_TARGETS.parent,
     marginBottom: -8,
   },
+  count: { flex: 1 },
   clearButton: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGETS.parent,

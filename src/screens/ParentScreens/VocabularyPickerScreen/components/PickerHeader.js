@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { COLUMN_STYLE } from '../../../../components/parent/ParentScreenFrame';
 import { TextField } from '../../../../components/parent/TextField';
 import { AppText } from '../../../../components/shared/AppText';
 import { BackButton } from '../../../../components/shared/BackButton';
-import { Gradient } from '../../../../components/shared/Gradient';
 import { TapTarget } from '../../../../components/shared/TapTarget';
 import {
   COLORS,
-  GRADIENTS,
   MAXIMUM_CONTENT_WIDTH,
   RADII,
   SCREEN_MARGIN,
@@ -42,10 +41,10 @@ function TopicTab({ topic, isSelected, onSelect }) {
 /** Back, the search field and the topics, which stay in view above the list. */
 export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
   const { t } = useTranslation();
-  const { insets } = useLayout();
+  const { width } = useLayout();
+  const columnInset = Math.max(0, width - MAXIMUM_CONTENT_WIDTH) / 2;
   return (
-    <View style={[styles.header, { paddingTop: insets.top + 12 }]}>
-      <Gradient colors={GRADIENTS.header} style={StyleSheet.absoluteFill} />
+    <>
       <View style={styles.searchRow}>
         <BackButton size={TOUCH_TARGETS.parent} />
         <View style={styles.field}>
@@ -66,7 +65,9 @@ export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
         role="tablist"
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
+        contentContainerStyle={{
+          paddingHorizontal: columnInset + SCREEN_MARGIN,
+        }}
       >
         {PICKER_TOPICS.map(option => (
           <TopicTab
@@ -77,30 +78,19 @@ export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
           />
         ))}
       </ScrollView>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    gap: 10,
-    overflow: 'hidden',
-    paddingBottom: 12,
-    borderBottomLeftRadius: RADII.childCard,
-    borderBottomRightRadius: RADII.childCard,
-  },
   searchRow: {
+    ...COLUMN_STYLE,
     flexDirection: 'row',
     alignItems: 'center',
-    alignSelf: 'center',
     gap: 12,
-    width: '100%',
-    maxWidth: MAXIMUM_CONTENT_WIDTH,
-    paddingHorizontal: SCREEN_MARGIN,
   },
   field: { flex: 1 },
   input: { backgroundColor: COLORS.surface },
-  tabs: { paddingHorizontal: SCREEN_MARGIN },
   tab: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGETS.parent,

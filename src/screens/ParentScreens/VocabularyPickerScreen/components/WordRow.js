@@ -1,13 +1,14 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TaughtWord } from '../../../../components/parent/TaughtWord';
+import { useIsTextCramped } from '../../../../components/parent/useIsTextCramped';
 import { Badge } from '../../../../components/shared/Badge';
 import { Illustration } from '../../../../components/shared/Illustration';
 import { TapTarget } from '../../../../components/shared/TapTarget';
 import { COLORS, RADII } from '../../../../config/theme';
 import { createKnownEntry } from '../../../../domain/wordListParsing';
 
-function WordOption({ word, subject, isSelected, onToggle }) {
+function WordOption({ word, subject, isSelected, style, onToggle }) {
   const entry = createKnownEntry(word, subject);
   return (
     <TapTarget
@@ -15,7 +16,7 @@ function WordOption({ word, subject, isSelected, onToggle }) {
       role="checkbox"
       aria-checked={isSelected}
       label={entry.text}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[styles.option, style, isSelected && styles.selectedOption]}
       onPress={() => onToggle(entry)}
     >
       <TaughtWord entry={entry} />
@@ -26,21 +27,27 @@ function WordOption({ word, subject, isSelected, onToggle }) {
 
 /** A vocabulary `word`, whose Chinese and English are picked separately. */
 function WordRowView({ word, isChineseSelected, isEnglishSelected, onToggle }) {
+  const isTextCramped = useIsTextCramped();
+  const optionStyle = !isTextCramped && styles.halfWidthOption;
   return (
     <View style={styles.row}>
       <Illustration id={word.illustration} size={48} />
-      <WordOption
-        word={word}
-        subject="chinese"
-        isSelected={isChineseSelected}
-        onToggle={onToggle}
-      />
-      <WordOption
-        word={word}
-        subject="english"
-        isSelected={isEnglishSelected}
-        onToggle={onToggle}
-      />
+      <View style={isTextCramped ? styles.optionColumn : styles.optionRow}>
+        <WordOption
+          word={word}
+          subject="chinese"
+          isSelected={isChineseSelected}
+          style={optionStyle}
+          onToggle={onToggle}
+        />
+        <WordOption
+          word={word}
+          subject="english"
+          isSelected={isEnglishSelected}
+          style={optionStyle}
+          onToggle={onToggle}
+        />
+      </View>
     </View>
   );
 }
@@ -49,9 +56,9 @@ export const WordRow = memo(WordRowView);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  optionRow: { flex: 1, flexDirection: 'row', gap: 8 },
+  optionColumn: { flex: 1, gap: 4 },
   option: {
-    flex: 1,
-    alignSelf: 'stretch',
     justifyContent: 'center',
     minHeight: 56,
     paddingHorizontal: 8,
@@ -61,6 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.chip,
     backgroundColor: COLORS.surface,
   },
+  halfWidthOption: { flex: 1 },
   selectedOption: {
     borderColor: COLORS.colorPrimary,
     backgroundColor: COLORS.primarySurface,
