@@ -11,14 +11,25 @@ import { SpeakerButton } from '../shared/SpeakerButton';
 import { GraphemeTile } from './GraphemeTile';
 
 const LONG_WORD_LENGTH = 8;
-// Up to this many tiles share one row equally; more keep their own width and wrap.
-const MAXIMUM_SINGLE_ROW_COUNT = 5;
+const MAXIMUM_COLUMN_COUNT = 5;
+// The share of a row that each tile leaves for the gap beside it.
+const TILE_GAP_PERCENT = 2.1;
 const GLYPH_WIDTH_EM = 0.6;
 
 /** Returns the font size, at most `maximumSize`, at which no word of `text` is wider than `width`. */
 function fitLongestWord(text, width, maximumSize) {
   const length = Math.max(...text.split(' ').map(part => part.length));
   return Math.min(maximumSize, width / (length * GLYPH_WIDTH_EM));
+}
+
+/** Returns the style that spreads `tileCount` tiles evenly over as few rows as possible. */
+function getTileStyle(tileCount, scale) {
+  const rowCount = Math.ceil(tileCount / MAXIMUM_COLUMN_COUNT);
+  if (rowCount === 1) {
+    return { flex: 1, maxWidth: 120 * scale };
+  }
+  const columnCount = Math.ceil(tileCount / rowCount);
+  return { minWidth: `${100 / columnCount - TILE_GAP_PERCENT}%` };
 }
 
 /**
@@ -36,7 +47,7 @@ export function WordPanel({ word, style }) {
     /[a-z]/.test(letters),
   );
   const scale = isCompact ? 0.8 : uiScale;
-  const isSingleRow = graphemes.length <= MAXIMUM_SINGLE_ROW_COUNT;
+  const tileStyle = getTileStyle(graphemes.length, scale);
 
   const playGrapheme = index => {
     setActiveIndex(index);
@@ -98,9 +109,7 @@ export function WordPanel({ word, style }) {
             grapheme={grapheme}
             height={64 * scale}
             isActive={index === activeIndex}
-            style={
-              isSingleRow && [styles.sharedWidth, { maxWidth: 120 * scale }]
-            }
+            style={tileStyle}
             onPress={() => playGrapheme(index)}
           />
         ))}
@@ -129,5 +138,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  sharedWidth: { flex: 1 },
 });
