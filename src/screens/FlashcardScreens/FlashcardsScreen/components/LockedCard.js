@@ -20,7 +20,12 @@ export function LockedCard({ onPress }) {
       onPress={onPress}
     >
       <Illustration id="flashcard_locked" size={220 * uiScale} />
-      <AppText isBold size={22 * uiScale} align="center">
+      <AppText
+        isBold
+        size={22 * uiScale}
+        align="center"
+        style={{ maxWidth: 230 * uiScale }}
+      >
         {t('flashcards.locked')}
       </AppText>
     </RaisedButton>

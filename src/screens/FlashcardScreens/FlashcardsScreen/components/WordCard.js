@@ -11,6 +11,7 @@ import { CardFace } from './CardFace';
 import { ListenRow } from './ListenRow';
 
 const LONG_ENGLISH_LENGTH = 12;
+const EXAMPLE_WIDTH = { compact: 204, regular: 236 };
 
 /** One flashcard: the face that flips, over the English word and the example. */
 export function WordCard({ card, onShowSounds, ...faceProps }) {
@@ -21,6 +22,8 @@ export function WordCard({ card, onShowSounds, ...faceProps }) {
   const gap = 8 * scale;
   const buttonWidth = TOUCH_TARGETS.child * uiScale;
   const englishSize = word.english.length > LONG_ENGLISH_LENGTH ? 20 : 26;
+  const exampleWidth =
+    (isCompact ? EXAMPLE_WIDTH.compact : EXAMPLE_WIDTH.regular) * uiScale;
   return (
     <View style={[styles.card, { gap, padding: 10 * scale }]}>
       <CardFace word={word} {...faceProps} />
@@ -53,7 +56,11 @@ export function WordCard({ card, onShowSounds, ...faceProps }) {
           label={example.text}
           clip={example.audio}
         >
-          <KaiText size={23 * scale}>{example.text}</KaiText>
+          <KaiText
+            size={Math.min(23 * scale, exampleWidth / example.text.length)}
+          >
+            {example.text}
+          </KaiText>
           <AppText size={15 * scale} color={COLORS.textSecondary}>
             {example.translation}
           </AppText>
