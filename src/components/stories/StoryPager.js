@@ -130,7 +130,15 @@ export function StoryPager({
           { height: insets.top * STATUS_BAR_SCRIM_RATIO },
         ]}
       />
-      <View style={[styles.header, { top: insets.top + 8 }]}>
+      <View
+        style={[
+          styles.header,
+          {
+            top: insets.top + 8 * uiScale,
+            paddingHorizontal: SCREEN_MARGIN * uiScale,
+          },
+        ]}
+      >
         <BackButton size={buttonSize} />
         <SpeakerButton testID="read-page" clips={clips} size={buttonSize} />
       </View>
@@ -149,8 +157,7 @@ const styles = StyleSheet.create({
   },
   header: {
     position: 'absolute',
-    left: SCREEN_MARGIN,
-    right: SCREEN_MARGIN,
+    width: '100%',
     flexDirection: 'row',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',

@@ -6,7 +6,9 @@ import { SpeakerButton } from '../../../../components/shared/SpeakerButton';
 import { FONTS } from '../../../../config/fonts';
 import {
   COLORS,
+  MAXIMUM_CONTENT_WIDTH,
   RADII,
+  SCREEN_MARGIN,
   SOFT_SHADOW,
   TOUCH_TARGETS,
 } from '../../../../config/theme';
@@ -52,7 +54,12 @@ export function PagePanel({ page, word, onRetell }) {
         size={TOUCH_TARGETS.child * uiScale}
         onPress={onRetell}
       />
-      <View style={[styles.panel, { minHeight: 84 * scale }]}>
+      <View
+        style={[
+          styles.panel,
+          { minHeight: 84 * scale, paddingHorizontal: 12 * uiScale },
+        ]}
+      >
         {word ? (
           <WordDetails word={word} scale={scale} />
         ) : (
@@ -66,12 +73,18 @@ export function PagePanel({ page, word, onRetell }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: {
+    width: '100%',
+    maxWidth: MAXIMUM_CONTENT_WIDTH - 2 * SCREEN_MARGIN,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
   panel: {
     ...SOFT_SHADOW,
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: 12,
     paddingVertical: 2,
     borderRadius: RADII.parentCard,
     backgroundColor: COLORS.surface,

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { MAXIMUM_CONTENT_WIDTH } from '../../../../config/theme';
 import { useAudio } from '../../../../hooks/useAudio';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useWordHighlight } from '../hooks/useWordHighlight';
@@ -9,6 +8,8 @@ import { WordButton } from './WordButton';
 // A taller picture would lose too much of its left and right edges.
 const MAXIMUM_PICTURE_HEIGHT_RATIO = 1.05;
 const PAGE_CONTROLS_HEIGHT = 81;
+// Wide enough for a page to take two rows on a tablet.
+const MAXIMUM_TEXT_WIDTH = 760;
 
 /** The tappable words of `page`, over the panel that explains them. */
 export function PageText({ page }) {
@@ -58,7 +59,7 @@ export function PageText({ page }) {
 const styles = StyleSheet.create({
   area: {
     width: '100%',
-    maxWidth: MAXIMUM_CONTENT_WIDTH,
+    maxWidth: MAXIMUM_TEXT_WIDTH,
     alignSelf: 'center',
     gap: 12,
     padding: 12,

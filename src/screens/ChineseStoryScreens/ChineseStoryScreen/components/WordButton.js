@@ -15,6 +15,7 @@ const MINIMUM_TARGET_SIZE = 44;
 export function WordButton({ word, isHighlighted, ...buttonProps }) {
   const { uiScale, isCompact } = useLayout();
   const size = (isCompact ? 26 : 30) * uiScale;
+  const targetSize = MINIMUM_TARGET_SIZE * uiScale;
   const renderPunctuation = marks =>
     marks !== '' && (
       <KaiText size={size * 0.7} style={{ marginTop: size * 0.35 }}>
@@ -29,8 +30,12 @@ export function WordButton({ word, isHighlighted, ...buttonProps }) {
         aria-selected={isHighlighted}
         tone={isHighlighted ? TONES.accent : TONES.surface}
         radius={RADII.chip * uiScale}
-        style={styles.button}
-        faceStyle={isCompact ? styles.compactFace : styles.face}
+        style={{ minWidth: targetSize, minHeight: targetSize }}
+        faceStyle={
+          isCompact
+            ? styles.compactFace
+            : { paddingHorizontal: 6 * uiScale, paddingVertical: 4 * uiScale }
+        }
         {...buttonProps}
       >
         <KaiText size={size}>{word.text}</KaiText>
@@ -47,7 +52,5 @@ export function WordButton({ word, isHighlighted, ...buttonProps }) {
 
 const styles = StyleSheet.create({
   word: { flexDirection: 'row' },
-  button: { minWidth: MINIMUM_TARGET_SIZE, minHeight: MINIMUM_TARGET_SIZE },
   compactFace: { paddingHorizontal: 4 },
-  face: { paddingHorizontal: 6, paddingVertical: 4 },
 });
