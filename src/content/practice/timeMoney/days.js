@@ -101,8 +101,8 @@ function drawCalendarPage(heading, text) {
   return drawGroup(
     [
       placePart(drawImage('calendar_page'), [0, 0, PAGE_WIDTH]),
-      placePart(heading, [16, 7, 50, 25]),
-      placePart(drawChinese(text), [7, 25, 68, 58]),
+      placePart(heading, [16, 5, 50, 25]),
+      placePart(drawChinese(text), [10, 25, 62, 58]),
       // Three syllables are slightly wider than the page.
       placePart(drawJyutping(getJyutping(text)), [-7, 81, 96, JYUTPING_HEIGHT]),
     ],

@@ -54,6 +54,8 @@ export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
     passedCount,
     total: LADDER_PASS_COUNT,
   });
+  // Further out than a Badge's default, to clear a title that fills the card.
+  const badgePosition = { top: -12 * scale, right: -8 * scale };
   const hasStars = state === 'passed' && stars > 0;
   return (
     <RaisedButton
@@ -73,7 +75,9 @@ export function LevelCard({ item, state, stars, passedCount, scale, onPress }) {
         styles.face,
         { gap: 6 * scale, paddingHorizontal: 8 * scale },
       ]}
-      overlay={badge && <Badge kind={badge} size={32 * scale} />}
+      overlay={
+        badge && <Badge kind={badge} size={28 * scale} style={badgePosition} />
+      }
       onPress={onPress}
     >
       <Illustration
