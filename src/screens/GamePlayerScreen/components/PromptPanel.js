@@ -1,27 +1,13 @@
-import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
-import { AppText, CHINESE_PATTERN } from '../../../components/shared/AppText';
+import { AppText } from '../../../components/shared/AppText';
 import { Dino } from '../../../components/shared/Dino';
 import { SpeakerButton } from '../../../components/shared/SpeakerButton';
 import { SpeechBubble } from '../../../components/shared/SpeechBubble';
 import { TOUCH_TARGETS } from '../../../config/theme';
 import { useLayout } from '../../../hooks/useLayout';
+import { fitFontSize } from '../fitFontSize';
 
 const STACKED_MINIMUM_HEIGHT = 170;
-
-/** Returns a font size at which `text` fits in `width` by `height` points. */
-function fitFontSize(text, width, height, maximumSize) {
-  // Widths are in em and allow for the space that line breaks waste.
-  const textWidth = Array.from(text).reduce(
-    (sum, character) => sum + (CHINESE_PATTERN.test(character) ? 1.2 : 0.68),
-    0,
-  );
-  const lineCounts = [1, 2, 3, 4, 5];
-  const sizes = lineCounts.map(lineCount =>
-    Math.min((width * lineCount) / textWidth, height / (1.25 * lineCount)),
-  );
-  return clamp(Math.floor(Math.max(...sizes)), 12, maximumSize);
-}
 
 /** Dino, the question's caption and the button that repeats it. Short screens get one row. */
 export function PromptPanel({ text, clips, pose, width, height, onReplay }) {
