@@ -25,6 +25,7 @@ export function CompletionLayout({
   useSpeechOnFocus(audio);
   return (
     <ChildScreenLayout backdrop={backdrop}>
+      <Confetti />
       <DinoMessage
         testID="completion"
         pose="cheer"
@@ -45,7 +46,6 @@ export function CompletionLayout({
           onPress={goBack}
         />
       </DinoMessage>
-      <Confetti />
     </ChildScreenLayout>
   );
 }

@@ -29,7 +29,7 @@ export function ChapterCard({ chapter, width, height, onPress }) {
   const innerHeight = height - EDGE_HEIGHT - 2 * BORDER_WIDTH;
   const artHeight = Math.min(innerHeight, width / ART_ASPECT_RATIO);
   const scale = Math.max(MINIMUM_SCALE, Math.min(width / 358, height / 128));
-  const playSize = Math.min(64 * scale, innerHeight - 62 * scale);
+  const playSize = Math.min(56 * scale, innerHeight - 64 * scale);
   return (
     <RaisedButton
       testID={`chapter-card-${chapter.number}`}
