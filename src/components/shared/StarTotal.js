@@ -20,7 +20,7 @@ export function StarTotal() {
       testID="star-total"
       label={t('common.starCount', { stars })}
       onPress={() => speakClips(SPEECH.starTotal)}
-      style={styles.target}
+      style={[styles.target, { minHeight: TOUCH_TARGETS.child * uiScale }]}
     >
       <View style={[styles.pill, { height: 48 * uiScale }]}>
         <Illustration id="icon_star" size={32 * uiScale} />
@@ -33,7 +33,7 @@ export function StarTotal() {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGETS.child, justifyContent: 'center' },
+  target: { justifyContent: 'center' },
   pill: {
     ...SHADOW,
     flexDirection: 'row',

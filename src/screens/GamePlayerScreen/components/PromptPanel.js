@@ -8,14 +8,16 @@ import { useLayout } from '../../../hooks/useLayout';
 import { fitFontSize } from '../fitFontSize';
 
 const STACKED_MINIMUM_HEIGHT = 170;
+const ROW_PADDING_RATIO = 1 / 16;
 
 /** Dino, the question's caption and the button that repeats it. Short screens get one row. */
 export function PromptPanel({ text, clips, pose, width, height, onReplay }) {
   const { uiScale } = useLayout();
-  const isStacked = height >= STACKED_MINIMUM_HEIGHT;
+  const isStacked = height >= STACKED_MINIMUM_HEIGHT * uiScale;
   const speakerSize = TOUCH_TARGETS.child * uiScale;
   const dinoSize = Math.min(height, width * (isStacked ? 0.42 : 0.23));
   const bubbleWidth = width - dinoSize - 22;
+  const rowPadding = height * ROW_PADDING_RATIO;
   const fontSize = isStacked
     ? fitFontSize(
         text,
@@ -25,8 +27,8 @@ export function PromptPanel({ text, clips, pose, width, height, onReplay }) {
       )
     : fitFontSize(
         text,
-        bubbleWidth - speakerSize - 22,
-        height - 20,
+        bubbleWidth - speakerSize - 2 * rowPadding - 10,
+        height - 2 * rowPadding - 8,
         22 * uiScale,
       );
 
@@ -36,7 +38,12 @@ export function PromptPanel({ text, clips, pose, width, height, onReplay }) {
       <SpeechBubble
         style={[
           { width: bubbleWidth },
-          isStacked ? styles.stackedBubble : styles.rowBubble,
+          isStacked
+            ? styles.stackedBubble
+            : [
+                styles.rowBubble,
+                { paddingHorizontal: rowPadding, paddingVertical: rowPadding },
+              ],
         ]}
       >
         <AppText
@@ -58,12 +65,6 @@ const styles = StyleSheet.create({
   panel: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingLeft: 4 },
   dino: { alignSelf: 'flex-end' },
   stackedBubble: { gap: 8, paddingHorizontal: 12, paddingTop: 14 },
-  rowBubble: {
-    flexDirection: 'row',
-    gap: 4,
-    paddingLeft: 12,
-    paddingRight: 6,
-    paddingVertical: 6,
-  },
-  rowText: { flex: 1 },
+  rowBubble: { flexDirection: 'row', gap: 4 },
+  rowText: { flex: 1, marginLeft: 6 },
 });

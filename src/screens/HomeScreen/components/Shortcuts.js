@@ -8,6 +8,8 @@ import { selectSchoolWordList } from '../../../state/schoolWordsSlice';
 import { DailyPlanButton } from './DailyPlanButton';
 import { ShortcutButton } from './ShortcutButton';
 
+const TABLET_BUTTON_SIZE = 96;
+
 /** Loads the vocabulary, so it renders only for a child with a word list, and after the first frame. */
 function LazySchoolWordsButton({ size }) {
   const { SchoolWordsButton } = require('./SchoolWordsButton');
@@ -24,7 +26,7 @@ export function Shortcuts({ doneStepCount, size }) {
       <DailyPlanButton
         doneCount={doneStepCount}
         size={size}
-        isNarrow={hasWordList}
+        isNarrow={hasWordList && size < TABLET_BUTTON_SIZE}
       />
       {hasWordList && <LazySchoolWordsButton size={size} />}
       <ShortcutButton

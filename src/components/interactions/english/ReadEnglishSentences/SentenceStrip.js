@@ -33,6 +33,8 @@ export function SentenceStrip({ sentences, feedback }) {
   const wordStyle = {
     minWidth: MINIMUM_WORD_SIZE * scale,
     height: MINIMUM_WORD_SIZE * scale,
+    borderWidth: 1.5 * scale,
+    borderRadius: RADII.chip * scale,
     paddingHorizontal: (isCrowded ? 2 : 8) * scale,
   };
   return (
@@ -75,8 +77,6 @@ const styles = StyleSheet.create({
   word: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: 1.5,
-    borderRadius: RADII.chip,
     borderColor: COLORS.surface,
     backgroundColor: COLORS.primarySurface,
   },
