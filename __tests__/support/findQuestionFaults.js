@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { isCorrectResponse } from '../../src/domain/answers';
 
@@ -16,7 +17,14 @@ function isSingleChoice({ answer, choices }) {
 
 /** Returns what is wrong with `question`, as a list of descriptions. */
 export function findQuestionFaults(question) {
-  const { prompt, promptAudio, choices, learningItem } = question;
+  const {
+    prompt,
+    promptAudio,
+    choices,
+    answer,
+    learningItem,
+    partLearningItems,
+  } = question;
   const cards = isSingleChoice(question) ? choices : [];
   const appearances = cards.map(card =>
     JSON.stringify(omit(card, 'id', 'label', 'audio')),
@@ -40,6 +48,9 @@ export function findQuestionFaults(question) {
     'the only card is the answer': cards.length === 1,
     'the learning item is invalid':
       !LEARNING_ITEM_TYPES.includes(learningItem?.type) || !learningItem.id,
+    'the learning items of the parts are not keyed like the answer':
+      Boolean(partLearningItems) &&
+      !isEqual(Object.keys(partLearningItems), Object.keys(answer.value)),
     'the skill has no name or home tip':
       learningItem?.type === 'skill' &&
       ![learningItem.name, learningItem.homeTip].every(isBilingual),
