@@ -1,5 +1,5 @@
 export const billing = {
-  subtitle: '一個計劃，全家小朋友適用',
+  subtitle: '全家小朋友適用',
   stores: { appStore: 'App Store', playStore: 'Google Play' },
   status: {
     subscribed: '你已訂閱，全部內容已解鎖。多謝支持！',
@@ -10,7 +10,7 @@ export const billing = {
   benefits: {
     courses: '21 個遊戲的 K1 至 K3 完整課程',
     practice: '練習室所有級別，以及 12 類小一面試題',
-    words: '所有字卡、寫字練習和中英文遊戲',
+    words: '所有字卡、寫字和中英文遊戲',
     stories: '所有小恐龍故事、拼音課和中文故事',
   },
   freeTitle: '一直免費',

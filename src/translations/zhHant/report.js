@@ -61,7 +61,7 @@ export const report = {
     share: '列印或分享',
     busy: '正在製作 PDF…',
     failed: '未能製作證書。請檢查裝置是否有足夠的儲存空間。',
-    note: 'A4 大小的 PDF，在這部裝置上製作，不用上網。',
+    note: '在這部裝置製作 A4 PDF，不用上網。',
     remaining:
       '已完成 {{completedCount}} / {{itemCount}} 關。全部完成後可獲得結業證書。',
     emptyTitle: '暫時未有證書',

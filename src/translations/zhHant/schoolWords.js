@@ -3,7 +3,7 @@ export const schoolWords = {
   list: {
     title: '學校詞語',
     field: '本週詞語',
-    fieldCaption: '輸入或貼上中英文詞語，以空格、逗號或分行隔開。',
+    fieldCaption: '輸入或貼上詞語，以空格、逗號或分行隔開。',
     placeholder: '例如：蘋果、cat、ice cream',
     clear: '清除',
     tooMany:
@@ -34,7 +34,7 @@ export const schoolWords = {
     title: '看圖挑選詞語',
     search: '搜尋詞語',
     noResultsTitle: '找不到這個詞語',
-    noResults: '可試試輸入部分中文或英文，或返回詞語表直接輸入。',
+    noResults: '試試只輸入一部分，\n或返回詞語表直接輸入。',
     tooMany: '最多 {{maximum}} 個，請刪去 {{excess}} 個。',
     done: '完成',
   },
