@@ -6,7 +6,6 @@ const {
 } = require('./gestures');
 const { createScreenQuery } = require('./player');
 
-const HEADER_PIXELS = 100;
 const POLL_INTERVAL_MS = 100;
 
 /** Returns the preview query that opens the toy route `screen` with `params`. */
@@ -50,10 +49,7 @@ async function listBubbles(page) {
     }),
   );
   return bubbles
-    .filter(
-      ({ y, width }) =>
-        width > 64 && y > HEADER_PIXELS && y < page.viewportSize().height,
-    )
+    .filter(({ y, width }) => width > 64 && y < page.viewportSize().height)
     .map(({ id, x, y }) => ({ id, x, y }));
 }
 

@@ -5,6 +5,8 @@ const WORD_COUNT = 8;
 const COLUMN_COUNT = 3;
 const SWAY_CYCLE_COUNT = 3;
 const BUBBLE_WIDTH_RATIO = 0.88;
+// Not 0, because Android inverts a view's transform to find the target of a touch.
+const MINIMUM_SCALE = 0.001;
 
 /** Each of eight `words` comes twice. `slots` holds the bubbles afloat and `queue` the rest. */
 export function createBubbleRound(words, random) {
@@ -50,8 +52,9 @@ export function getBubbleSize({ width, height }) {
 }
 
 /**
- * Returns the top left of the bubble at `slotIndex`. In each whole `cycle` it
- * rises once through `field`, leaves at the top and returns from the bottom.
+ * Returns the top left and the `scale` of the bubble at `slotIndex`. In each whole
+ * `cycle` it rises once through `field`, shrinks away at the top, so that no
+ * finger follows it onto the Back button, and returns from the bottom.
  * At cycle 0 every bubble is in view, which is the reduced-motion layout.
  */
 export function getBubblePosition(slotIndex, cycle, field) {
@@ -62,8 +65,10 @@ export function getBubblePosition(slotIndex, cycle, field) {
   const sway = Math.sin(2 * Math.PI * SWAY_CYCLE_COUNT * cycle + 2 * slotIndex);
   const travel = field.height + size;
   const startY = ((field.height - size) * slotIndex) / (BUBBLE_SLOT_COUNT - 1);
+  const y = ((startY + size + travel * (1 - (cycle % 1))) % travel) - size;
   return {
     x: column * columnWidth + ((columnWidth - size) * (1 + sway)) / 2,
-    y: ((startY + size + travel * (1 - (cycle % 1))) % travel) - size,
+    y,
+    scale: Math.max(MINIMUM_SCALE, Math.min(1, 1 + (2 * y) / size)),
   };
 }

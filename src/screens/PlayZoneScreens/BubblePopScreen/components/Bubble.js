@@ -66,15 +66,15 @@ export function Bubble({
   const tap = useTapGesture({ onBegin: startBurst });
 
   const driftStyle = useAnimatedStyle(() => {
-    const { x, y } = getBubblePosition(slotIndex, cycle.get(), field);
+    const { x, y, scale } = getBubblePosition(slotIndex, cycle.get(), field);
     const wobble =
       0.03 * Math.sin(2 * Math.PI * WOBBLE_CYCLE_COUNT * cycle.get() + id);
     return {
       transform: [
         { translateX: x },
         { translateY: y },
-        { scaleX: inflation.get() * (1 + wobble) },
-        { scaleY: inflation.get() * (1 - wobble) },
+        { scaleX: scale * inflation.get() * (1 + wobble) },
+        { scaleY: scale * inflation.get() * (1 - wobble) },
       ],
     };
   });

@@ -42,8 +42,10 @@ export function BubbleRound({ option, voiceId, onFinish }) {
   const [round, setRound] = useState(() =>
     createBubbleRound(option.words, random),
   );
-  // Drifting bubbles pass behind the header; still ones must all be within reach.
-  const field = useReducedMotion() ? playArea : { ...playArea, y: 0, height };
+  // Drifting bubbles rise from the screen's edge; still ones must all be within reach.
+  const field = useReducedMotion()
+    ? playArea
+    : { ...playArea, height: height - playArea.y };
   const progress = round.poppedCount / round.bubbleCount;
 
   useTimeout(isRunning && progress === 1 && !isSpeaking, FINISH_DELAY_MS, () =>
