@@ -57,6 +57,9 @@ module.exports = [
     page.waitForTimeout(3500),
   ),
   showCharacter('character-tracing', '羊', holdFourthStroke),
+  showCharacter('character-hint', '木', (page, medians) =>
+    drawStrokes(page, [medians[1]]),
+  ),
   showCharacter('character-assistance', '弟', (page, medians) =>
     drawStrokes(page, Array(3).fill(medians[5])),
   ),

@@ -36,6 +36,14 @@ export function SetComplete({ system, glyphs, onReplay }) {
           size={38 * scale}
           color={COLORS.textInverse}
           align="center"
+          style={[
+            styles.title,
+            {
+              borderRadius: RADII.childCard * scale,
+              paddingHorizontal: 26 * scale,
+              paddingVertical: 12 * scale,
+            },
+          ]}
         >
           {t('handwriting.setComplete')}
         </AppText>
@@ -72,6 +80,8 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
   },
+  // Opaque, so that the confetti passes behind the text.
+  title: { overflow: 'hidden', backgroundColor: COLORS.colorPrimaryDark },
   grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
