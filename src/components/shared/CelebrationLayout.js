@@ -15,8 +15,10 @@ export function CelebrationLayout({ clip, children, ...layoutProps }) {
 
   return (
     <ChildScreenLayout {...layoutProps}>
-      <Confetti />
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <Confetti />
+        {children}
+      </View>
     </ChildScreenLayout>
   );
 }

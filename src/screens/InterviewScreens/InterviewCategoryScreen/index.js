@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Confetti } from '../../../components/shared/Confetti';
 import { IconButton } from '../../../components/shared/IconButton';
@@ -51,20 +52,22 @@ export function InterviewCategoryScreen({ route }) {
   if (isFinished) {
     return (
       <InterviewRoom title={getText(item.title)}>
-        <Confetti />
-        <TeacherMessage
-          testID="category-end"
-          pose="waving"
-          message={t('interview.categoryEnd')}
-          clip={INTERVIEW_SPEECH.categoryEnd}
-        >
-          <BackButton testID="leave-category" size={buttonSize} />
-          <ReplayButton
-            tone={TONES.action}
-            size={buttonSize}
-            onPress={() => setIsFinished(false)}
-          />
-        </TeacherMessage>
+        <View style={styles.celebration}>
+          <Confetti />
+          <TeacherMessage
+            testID="category-end"
+            pose="waving"
+            message={t('interview.categoryEnd')}
+            clip={INTERVIEW_SPEECH.categoryEnd}
+          >
+            <BackButton testID="leave-category" size={buttonSize} />
+            <ReplayButton
+              tone={TONES.action}
+              size={buttonSize}
+              onPress={() => setIsFinished(false)}
+            />
+          </TeacherMessage>
+        </View>
       </InterviewRoom>
     );
   }
@@ -98,3 +101,7 @@ export function InterviewCategoryScreen({ route }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  celebration: { flex: 1 },
+});

@@ -13,7 +13,8 @@ export function PictureRowButton({
   ...buttonProps
 }) {
   const { uiScale, width } = useLayout();
-  const scale = width < 360 ? 0.84 : uiScale;
+  const isNarrow = width < 360;
+  const scale = isNarrow ? 0.84 : uiScale;
   const shownCaptions = captions.filter(Boolean);
   return (
     <RaisedButton
@@ -21,7 +22,7 @@ export function PictureRowButton({
       faceStyle={[styles.face, { padding: 10 * scale }]}
       {...buttonProps}
     >
-      <Illustration id={illustration} size={92 * scale} />
+      <Illustration id={illustration} size={isNarrow ? 60 : 92 * scale} />
       <View style={styles.texts}>
         <AppText isBold size={22 * scale}>
           {title}
