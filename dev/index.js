@@ -29,6 +29,7 @@ async function startPreview() {
       : createAsyncStorage('dino-steps'),
     getTime: Date.now,
     random: query.seed ? createSeededRandom(query.seed) : Math.random,
+    scheduleIdleTask: task => requestIdleCallback(task),
     GradientView: PreviewGradient,
     MediaView: PreviewMedia,
     ...createDocumentStandIns(query),

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,8 +6,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { AudioHost } from './components/AudioHost';
 import { COLORS } from './config/theme';
+import { preloadCatalog } from './content/catalog';
 import { useEntitlementSync } from './hooks/useEntitlementSync';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashBoundary } from './screens/StatusScreens/CrashBoundary';
 import { setParentGateOpen } from './state/runtimeSlice';
@@ -17,6 +18,7 @@ import { i18n } from './translations';
 
 function LoadedApp({ initialNavigationState }) {
   const dispatch = useDispatch();
+  const { scheduleIdleTask } = useServices();
   const language = useSelector(selectLanguage);
   const [initialState, setInitialState] = useState(initialNavigationState);
   useEntitlementSync();
@@ -24,6 +26,9 @@ function LoadedApp({ initialNavigationState }) {
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
+
+  // Launch needs no content, and a screen should not have to wait for it.
+  useEffect(() => preloadCatalog(scheduleIdleTask), [scheduleIdleTask]);
 
   const restartAtHome = () => {
     dispatch(setParentGateOpen(false));

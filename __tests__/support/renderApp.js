@@ -35,6 +35,7 @@ export function createTestServices(overrides) {
     storage: createMemoryStorage(),
     getTime: () => Date.now(),
     random: createSeededRandom('test'),
+    scheduleIdleTask: () => {},
     GradientView: View,
     MediaView: View,
     spokenKeys: [],

@@ -2,7 +2,7 @@
 const { dispatchTouch, getCenter } = require('./gestures');
 
 const PHONE_CPU_SLOWDOWN = 4;
-const PRESS_TIMEOUT_MS = 1000;
+const TAP_DURATION_MS = 100;
 const OPENING_TIMEOUT_MS = 30_000;
 
 function getPercentile(values, percentile) {
@@ -23,37 +23,49 @@ async function slowDownCpu(page) {
 }
 
 /**
- * Runs in the page. Resolves the time from the next `eventName` to the end of
- * the first frame in which the page has changed, or has gained `selector`.
+ * Runs in the page. Defines `measureUntilPaint(event)`, which resolves the time
+ * from `event` until the page, as it is now, has been painted.
  */
-function watchNextFrame({ eventName, selector }) {
+function definePaintTimer() {
+  window.measureUntilPaint = event =>
+    new Promise(resolve => {
+      // A new observer reports in the next frame, or in this one if it is under way.
+      const observer = new ResizeObserver(() => {
+        observer.disconnect();
+        // Chromium holds back a setTimeout for 100 ms after a touch.
+        window.scheduler.postTask(
+          () => resolve(performance.now() - event.timeStamp),
+          { priority: 'user-blocking' },
+        );
+      });
+      observer.observe(document.documentElement);
+    });
+}
+
+/** Runs in the page. Sets `window.frameDelay` to the time from the next release to the first frame with `selector`. */
+function watchForSelector(selector) {
   window.frameDelay = new Promise(resolve => {
-    const handleEvent = event => {
+    const handleRelease = event => {
       const observer = new MutationObserver(() => {
-        if (!selector || document.querySelector(selector)) {
+        if (document.querySelector(selector)) {
           observer.disconnect();
-          // A timeout set in a frame callback runs once that frame has been painted.
-          requestAnimationFrame(() =>
-            setTimeout(() => resolve(performance.now() - event.timeStamp)),
-          );
+          resolve(window.measureUntilPaint(event));
         }
       });
-      const root = selector
-        ? document.body
-        : event.target.closest('[role="button"]');
-      observer.observe(root, {
+      observer.observe(document.body, {
         subtree: true,
         childList: true,
         attributes: true,
       });
     };
-    window.addEventListener(eventName, handleEvent, {
+    window.addEventListener('pointerup', handleRelease, {
       capture: true,
       once: true,
     });
   });
 }
 
+/** Returns `window.frameDelay`, or null if it has not resolved within `timeoutMs`. */
 function readFrameDelay(page, timeoutMs) {
   return page.evaluate(
     delayMs =>
@@ -65,23 +77,13 @@ function readFrameDelay(page, timeoutMs) {
   );
 }
 
-/**
- * Returns the time from touching the button at `point` to the frame that shows
- * the press, or null if nothing shows. The touch is cancelled, so it answers nothing.
- */
-async function measurePressFeedback(page, point) {
-  await page.evaluate(watchNextFrame, { eventName: 'pointerdown' });
-  await dispatchTouch(page, 'touchStart', [point]);
-  const delay = await readFrameDelay(page, PRESS_TIMEOUT_MS);
-  await dispatchTouch(page, 'touchCancel', []);
-  return delay;
-}
-
 /** Returns the time from releasing `testId` to the frame that shows `selector`. */
 async function measureTapUntil(page, testId, selector) {
   const point = await getCenter(page, testId);
-  await page.evaluate(watchNextFrame, { eventName: 'pointerup', selector });
+  await page.evaluate(definePaintTimer);
+  await page.evaluate(watchForSelector, selector);
   await dispatchTouch(page, 'touchStart', [point]);
+  await page.waitForTimeout(TAP_DURATION_MS);
   await dispatchTouch(page, 'touchEnd', []);
   return readFrameDelay(page, OPENING_TIMEOUT_MS);
 }
@@ -119,11 +121,12 @@ async function measureInterleaved(measurers, runCount) {
 }
 
 module.exports = {
+  definePaintTimer,
   getMedian,
   getPercentile,
   measureInterleaved,
-  measurePressFeedback,
   measureTapUntil,
+  readFrameDelay,
   readLaunchMs,
   roundFigure,
   slowDownCpu,

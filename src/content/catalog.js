@@ -35,6 +35,11 @@ const ITEM_SOURCES = [
   { idPattern: /./, getItems: getChapter2Items },
 ];
 
+/** Loads the catalog one source at a time, each in a task given to `scheduleTask`. */
+export function preloadCatalog(scheduleTask) {
+  ITEM_SOURCES.forEach(({ getItems }) => scheduleTask(() => getItems()));
+}
+
 /** Returns the item with `contentId`, or undefined if this release has none. */
 export function findContentItem(contentId) {
   for (const { idPattern, getItems } of ITEM_SOURCES) {

@@ -29,6 +29,7 @@ export function createServices() {
     storage,
     getTime: Date.now,
     random: Math.random,
+    scheduleIdleTask: task => requestIdleCallback(task),
     GradientView: LinearGradient,
     MediaView: Video,
     ...createDocumentServices(),

@@ -30,9 +30,12 @@ function TalkingMouth({ size }) {
   );
 }
 
+function SpeechMouth({ size }) {
+  return useIsSpeaking() && <TalkingMouth size={size} />;
+}
+
 /** The mascot in the pose `dino_<pose>`. When idle he mouths any speech; he hops when he cheers. */
 export function Dino({ pose = 'idle', size, style }) {
-  const isSpeaking = useIsSpeaking();
   const hopProgress = useSharedValue(0);
 
   useEffect(() => {
@@ -52,7 +55,7 @@ export function Dino({ pose = 'idle', size, style }) {
   return (
     <Animated.View testID={`dino-${pose}`} style={[style, hopStyle]}>
       <Illustration id={`dino_${pose}`} size={size} />
-      {pose === 'idle' && isSpeaking && <TalkingMouth size={size} />}
+      {pose === 'idle' && <SpeechMouth size={size} />}
     </Animated.View>
   );
 }

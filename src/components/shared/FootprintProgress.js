@@ -1,21 +1,15 @@
 import range from 'lodash/range';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, PALETTE, RADII, SHADOW } from '../../config/theme';
+import { COLORS, RADII, SHADOW } from '../../config/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { Illustration } from './Illustration';
 
-const STEP_COLORS = {
-  done: { ground: COLORS.colorAction, print: COLORS.surface },
-  current: { ground: COLORS.colorAccent, print: COLORS.textPrimary },
-  ahead: { ground: COLORS.background, print: PALETTE.cream700 },
-};
-
-function getStepColors(index, currentIndex) {
+function getStepIcon(index, currentIndex) {
   if (index === currentIndex) {
-    return STEP_COLORS.current;
+    return 'icon_step_current';
   }
-  return index < currentIndex ? STEP_COLORS.done : STEP_COLORS.ahead;
+  return index < currentIndex ? 'icon_step_done' : 'icon_step_ahead';
 }
 
 /** One footprint for each of `count` steps. */
@@ -32,20 +26,14 @@ export function FootprintProgress({ count, currentIndex }) {
       })}
       style={[styles.pill, { height: 54 * uiScale }]}
     >
-      {range(count).map(index => {
-        const { ground, print } = getStepColors(index, currentIndex);
-        return (
-          <View
-            key={index}
-            style={[
-              styles.step,
-              { maxWidth: 40 * uiScale, backgroundColor: ground },
-            ]}
-          >
-            <Illustration id="icon_footprint" size="72%" tintColor={print} />
-          </View>
-        );
-      })}
+      {range(count).map(index => (
+        <Illustration
+          key={index}
+          id={getStepIcon(index, currentIndex)}
+          size={40 * uiScale}
+          style={styles.step}
+        />
+      ))}
     </View>
   );
 }
@@ -61,11 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: COLORS.surface,
   },
-  step: {
-    flex: 1,
-    aspectRatio: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-  },
+  step: { flexShrink: 1 },
 });

@@ -1,10 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADII, SHADOW, TONES } from '../../config/theme';
-import { TapTarget } from './TapTarget';
+import { useTap } from './useTap';
 
 export const EDGE_HEIGHT = 5;
 const PRESS_DEPTH = 4;
@@ -15,48 +13,57 @@ const PRESS_DEPTH = 4;
  * is drawn above the face, unclipped.
  */
 export function RaisedButton({
+  onPress,
+  label,
+  isDisabled,
   tone = TONES.surface,
   radius = RADII.childCard,
   style,
   faceStyle,
   overlay,
   children,
-  ...tapProps
+  ...viewProps
 }) {
-  const pressProgress = useSharedValue(0);
+  const { pressProgress, detectorProps, buttonProps } = useTap({
+    onPress,
+    label,
+    isDisabled,
+  });
   const dropStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: PRESS_DEPTH * pressProgress.get() }],
   }));
   return (
-    <TapTarget
-      pressProgress={pressProgress}
-      pressedScale={1}
-      style={[styles.button, style]}
-      {...tapProps}
-    >
+    <GestureDetector {...detectorProps}>
       <View
-        style={[
-          styles.edge,
-          { backgroundColor: tone.edge, borderRadius: radius },
-        ]}
-      />
-      <Animated.View
-        style={[
-          styles.face,
-          { backgroundColor: tone.face, borderRadius: radius },
-          faceStyle,
-          dropStyle,
-        ]}
+        {...buttonProps}
+        style={[styles.button, style, isDisabled && styles.disabled]}
+        {...viewProps}
       >
-        {children}
-      </Animated.View>
-      {overlay}
-    </TapTarget>
+        <View
+          style={[
+            styles.edge,
+            { backgroundColor: tone.edge, borderRadius: radius },
+          ]}
+        />
+        <Animated.View
+          style={[
+            styles.face,
+            { backgroundColor: tone.face, borderRadius: radius },
+            faceStyle,
+            dropStyle,
+          ]}
+        >
+          {children}
+        </Animated.View>
+        {overlay}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
   button: { paddingBottom: EDGE_HEIGHT },
+  disabled: { pointerEvents: 'none' },
   edge: {
     ...SHADOW,
     position: 'absolute',

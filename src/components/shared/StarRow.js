@@ -1,27 +1,20 @@
-import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
 import { MAXIMUM_STARS } from '../../config/constants';
 import { Illustration } from './Illustration';
 
-/** Three stars, of which `stars` are filled. */
+/** Three stars, of which `stars` are filled. One picture, because a menu shows many rows. */
 export function StarRow({ stars, size = 28, style }) {
   return (
     <View style={[styles.row, style]}>
-      {range(MAXIMUM_STARS).map(index => (
-        <Illustration
-          key={index}
-          id={index < stars ? 'icon_star' : 'icon_star_empty'}
-          size={size}
-        />
-      ))}
+      <Illustration
+        id={`icon_star_row_${stars}`}
+        width={MAXIMUM_STARS * size}
+        height={size}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    pointerEvents: 'none',
-  },
+  row: { alignItems: 'center', pointerEvents: 'none' },
 });

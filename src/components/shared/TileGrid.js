@@ -1,6 +1,5 @@
 import inRange from 'lodash/inRange';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_MARGIN } from '../../config/theme';
 import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { useLayout } from '../../hooks/useLayout';
@@ -30,7 +29,8 @@ export function TileGrid({ items, renderTile, header }) {
     Math.min(MAXIMUM_TILE_WIDTH, availableWidth / columnCount),
   );
   const visibleCount =
-    columnCount * Math.ceil((height - HEADER_HEIGHT) / (width + rowGap));
+    columnCount *
+    Math.ceil((height - insets.top - HEADER_HEIGHT) / (width + rowGap));
   const drawnItems = isFirstFrame ? items.slice(0, visibleCount) : items;
   return (
     <ScrollView

@@ -1,8 +1,7 @@
 import clamp from 'lodash/clamp';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChildScreenLayout } from '../../components/shared/ChildScreenLayout';
 import { Gradient } from '../../components/shared/Gradient';
 import { Illustration } from '../../components/shared/Illustration';

@@ -1,7 +1,6 @@
 import range from 'lodash/range';
 import { useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/shared/Illustration';
 import { COLORS } from '../../../config/theme';
 import { findNextGameIndex } from '../../../domain/courseProgress';

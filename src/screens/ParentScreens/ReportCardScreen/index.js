@@ -5,6 +5,7 @@ import { EmptyCard } from '../../../components/parent/EmptyCard';
 import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayout';
 import { PillButton } from '../../../components/shared/PillButton';
 import { ROUTES } from '../../../config/routeNames';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { selectActiveProfile } from '../../../state/selectors/profileSelectors';
 import {
   selectDailyScores,
@@ -30,6 +31,7 @@ export function ReportCardScreen({ navigation }) {
   const { t } = useTranslation();
   const profile = useSelector(selectActiveProfile);
   const hasPlayed = useSelector(selectHasPlayed);
+  const isFirstFrame = useIsFirstFrame();
 
   return (
     <ParentScreenLayout testID="report-card" title={t('parent.reportCard')}>
@@ -38,11 +40,15 @@ export function ReportCardScreen({ navigation }) {
         <>
           <ScoreChart />
           <ChapterProgress classLevel={profile.classLevel} />
-          <RevisionCard nickname={profile.nickname} />
-          <ReportActions />
-          <Confusions />
-          <RevisionWorksheets />
-          <LadderProgress />
+          {!isFirstFrame && (
+            <>
+              <RevisionCard nickname={profile.nickname} />
+              <ReportActions />
+              <Confusions />
+              <RevisionWorksheets />
+              <LadderProgress />
+            </>
+          )}
         </>
       ) : (
         <>

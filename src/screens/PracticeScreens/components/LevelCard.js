@@ -25,20 +25,11 @@ function PassedSteps({ passedCount, size }) {
   return (
     <View testID={`passed-count-${passedCount}`} style={styles.steps}>
       {range(LADDER_PASS_COUNT).map(index => (
-        <View
+        <Illustration
           key={index}
-          style={[
-            styles.step,
-            index < passedCount && styles.passedStep,
-            { width: size, height: size },
-          ]}
-        >
-          <Illustration
-            id="icon_footprint"
-            size={size * 0.72}
-            tintColor={index < passedCount ? COLORS.surface : PALETTE.cream700}
-          />
-        </View>
+          id={index < passedCount ? 'icon_step_done' : 'icon_step_ahead'}
+          size={size}
+        />
       ))}
     </View>
   );
@@ -114,11 +105,4 @@ const styles = StyleSheet.create({
   face: { flexDirection: 'row' },
   details: { flex: 1, alignItems: 'flex-start', gap: 3 },
   steps: { flexDirection: 'row', gap: 2 },
-  step: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.pill,
-    backgroundColor: COLORS.surface,
-  },
-  passedStep: { backgroundColor: COLORS.colorAction },
 });

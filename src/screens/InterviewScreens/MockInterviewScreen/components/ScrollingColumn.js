@@ -1,5 +1,4 @@
-import { StyleSheet } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet } from 'react-native';
 import { MAXIMUM_CONTENT_WIDTH, SCREEN_MARGIN } from '../../../../config/theme';
 import { useLayout } from '../../../../hooks/useLayout';
 
