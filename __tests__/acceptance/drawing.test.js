@@ -190,6 +190,41 @@ test('a failed write marks the parent button until a retry saves the stroke', as
   expect(getStoredMarks(services)).toHaveLength(1);
 });
 
+/** Draws a stroke that cannot be saved, and opens the Parent area. Returns the spy that fails the write. */
+async function openParentAreaWithUnsavedStroke({ storage }) {
+  const { setMany } = storage;
+  const write = jest
+    .spyOn(storage, 'setMany')
+    .mockImplementation(rows =>
+      'drawings/mei/1/0' in rows
+        ? Promise.reject(new Error('Disk full'))
+        : setMany(rows),
+    );
+  await drawStroke();
+  await pressTestId('back');
+  await pressTestId('parent-button');
+  await answerParentGate();
+  return write;
+}
+
+test('the warning of an unsaved stroke stays when a setting is saved', async () => {
+  await openParentAreaWithUnsavedStroke(await renderApp(FIRST_DRAWING));
+
+  await pressTestId('volumeDown');
+
+  expect(screen.getByTestId('write-failed')).toBeVisible();
+});
+
+test('Try again saves an unsaved stroke', async () => {
+  const services = await renderApp(FIRST_DRAWING);
+  const write = await openParentAreaWithUnsavedStroke(services);
+  write.mockRestore();
+
+  await pressTestId('retry-write');
+
+  expect(getStoredMarks(services)).toHaveLength(1);
+});
+
 test('deleting a profile deletes its drawings and keeps a sibling’s', async () => {
   const services = await renderApp({
     sample: 'siblings',

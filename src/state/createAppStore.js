@@ -7,12 +7,7 @@ import {
   PROFILE_SLICE_NAMES,
   rootReducer,
 } from './reducers';
-import { setWriteFailed } from './runtimeSlice';
-
-/** A thunk that writes again whatever a failed write left unsaved. */
-export function retryWrite() {
-  return (_dispatch, _getState, { rowStorage }) => rowStorage.retryWrite();
-}
+import { setStateWriteFailed } from './runtimeSlice';
 
 /**
  * Creates the store and starts reading it from `services.storage`. Thunks
@@ -22,7 +17,7 @@ export function createAppStore(services) {
   const rowStorage = createRowStorage({
     storage: services.storage,
     profileSliceNames: PROFILE_SLICE_NAMES,
-    onWriteResult: isSuccess => store.dispatch(setWriteFailed(!isSuccess)),
+    onWriteResult: isSuccess => store.dispatch(setStateWriteFailed(!isSuccess)),
   });
 
   const persistConfig = {

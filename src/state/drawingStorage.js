@@ -1,6 +1,5 @@
 import { createDrawingStorage } from '../services/StorageService/createDrawingStorage';
-import { retryWrite } from './createAppStore';
-import { setWriteFailed } from './runtimeSlice';
+import { setDrawingWriteFailed } from './runtimeSlice';
 
 const drawingStorageByDispatch = new WeakMap();
 
@@ -9,15 +8,18 @@ const drawingStorageByDispatch = new WeakMap();
  * marks after their screen has closed.
  */
 export function getDrawingStorage() {
-  return (dispatch, _getState, { storage }) => {
+  return (dispatch, _getState, { storage, rowStorage }) => {
     if (!drawingStorageByDispatch.has(dispatch)) {
       drawingStorageByDispatch.set(
         dispatch,
         createDrawingStorage({
           storage,
-          onFailure: () => dispatch(setWriteFailed(true)),
-          // The warning clears only if the rest of the state is saved too.
-          onRecovery: () => dispatch(retryWrite()),
+          onFailure: () => dispatch(setDrawingWriteFailed(true)),
+          onRecovery: () => {
+            dispatch(setDrawingWriteFailed(false));
+            // The storage works again, so the rest of the state can be saved too.
+            rowStorage.retryWrite();
+          },
         }),
       );
     }

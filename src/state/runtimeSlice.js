@@ -6,12 +6,16 @@ const runtimeSlice = createSlice({
   name: 'runtime',
   initialState: {
     hasReadFailed: false,
-    hasWriteFailed: false,
+    hasStateWriteFailed: false,
+    hasDrawingWriteFailed: false,
     isParentGateOpen: false,
   },
   reducers: {
-    setWriteFailed(state, { payload: hasWriteFailed }) {
-      state.hasWriteFailed = hasWriteFailed;
+    setStateWriteFailed(state, { payload: hasFailed }) {
+      state.hasStateWriteFailed = hasFailed;
+    },
+    setDrawingWriteFailed(state, { payload: hasFailed }) {
+      state.hasDrawingWriteFailed = hasFailed;
     },
     setParentGateOpen(state, { payload: isOpen }) {
       state.isParentGateOpen = isOpen;
@@ -23,5 +27,6 @@ const runtimeSlice = createSlice({
     }),
 });
 
-export const { setParentGateOpen, setWriteFailed } = runtimeSlice.actions;
+export const { setDrawingWriteFailed, setParentGateOpen, setStateWriteFailed } =
+  runtimeSlice.actions;
 export const runtimeReducer = runtimeSlice.reducer;

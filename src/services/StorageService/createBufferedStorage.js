@@ -74,6 +74,7 @@ export function createBufferedStorage({ storage, onFailure, onRecovery }) {
   }
 
   return {
+    retryWrite: flushChanges,
     listKeys: prefix => enqueueTask(() => findKeys(prefix)),
     readRows: prefix =>
       enqueueTask(async () => {

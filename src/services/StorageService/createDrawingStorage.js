@@ -18,6 +18,8 @@ const getDrawingPrefix = ({ profileId, drawingId }) =>
 export function createDrawingStorage(options) {
   const rowStorage = createBufferedStorage(options);
   return {
+    retryWrite: rowStorage.retryWrite,
+
     /** Resolves the profile's drawing ids, which are integers, newest first. */
     async listDrawingIds(profileId) {
       const prefix = getProfilePrefix(profileId);

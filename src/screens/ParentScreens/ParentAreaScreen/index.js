@@ -8,7 +8,7 @@ import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayou
 import { PillButton } from '../../../components/shared/PillButton';
 import { ROUTES } from '../../../config/routeNames';
 import { useHasPremium } from '../../../hooks/useContentStatus';
-import { retryWrite } from '../../../state/createAppStore';
+import { retryWrites } from '../../../state/retryWrites';
 import { selectHasWriteFailed } from '../../../state/selectors/appSelectors';
 import { ProfileList } from './components/ProfileList';
 import { VolumeControl } from './components/VolumeControl';
@@ -36,7 +36,7 @@ export function ParentAreaScreen({ navigation }) {
           <PillButton
             testID="retry-write"
             label={t('common.retry')}
-            onPress={() => dispatch(retryWrite())}
+            onPress={() => dispatch(retryWrites())}
           />
         </Notice>
       )}
