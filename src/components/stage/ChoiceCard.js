@@ -27,6 +27,7 @@ export function ChoiceCard({
   frame,
   isCorrect = false,
   isHighlighted = false,
+  isSelected,
   retryCount = 0,
   onPress,
   children,
@@ -42,6 +43,7 @@ export function ChoiceCard({
       <RaisedButton
         testID={`choice-${choice.id}`}
         label={getText(choice.label)}
+        aria-selected={isSelected}
         tone={getTone({ isCorrect, isHighlighted })}
         radius={Math.min(width, height, 128 * scale) * 0.22}
         style={styles.button}

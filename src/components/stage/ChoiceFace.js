@@ -42,7 +42,7 @@ function JyutpingCaption({ jyutping, width, height }) {
   const lines = isNarrow ? splitJyutping(jyutping) : [jyutping];
   const maximumLength = Math.max(...lines.map(line => line.length));
   const size = Math.min(
-    height * (lines.length > 1 ? 0.17 : 0.2),
+    height * (lines.length > 1 ? 0.17 : 0.22),
     width / (maximumLength * LATIN_GLYPH_WIDTH),
   );
   return (

@@ -7,7 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { FONTS } from '../../../config/fonts';
-import { COLORS, PALETTE } from '../../../config/theme';
+import { COLORS, FONT_SIZES, PALETTE } from '../../../config/theme';
 import { getHandAngle } from '../../../domain/clock';
 import { getPointAtAngle } from '../../../domain/dial';
 import { AppText } from '../../shared/AppText';
@@ -18,11 +18,13 @@ import { HAND_SHAPES } from './clockHandShapes';
 const VIEW_BOX = '-100 -100 200 200';
 const ORIGIN = { x: 0, y: 0 };
 const NUMERAL_RADIUS = 72;
+const HALF_LINE_HEIGHT = 0.625;
 const PRESS_ZOOM = 1.18;
 
 /** The rim, ticks and numerals of a clock `size` points wide. */
 export function ClockDial({ size, hasNumerals = true }) {
   const unit = size / 200;
+  const fontSize = Math.max(24 * unit, FONT_SIZES.chart);
   return (
     <View style={styles.layer}>
       <Svg width={size} height={size} viewBox={VIEW_BOX}>
@@ -50,14 +52,14 @@ export function ClockDial({ size, hasNumerals = true }) {
           const { x, y } = getPointAtAngle(hour * 30, NUMERAL_RADIUS, ORIGIN);
           const position = {
             left: (x + 80) * unit,
-            top: (y + 85) * unit,
+            top: (y + 100) * unit - fontSize * HALF_LINE_HEIGHT,
             width: 40 * unit,
           };
           return (
             <AppText
               key={hour}
               fontFamily={FONTS.latinBold}
-              size={24 * unit}
+              size={fontSize}
               align="center"
               style={[styles.numeral, position]}
             >

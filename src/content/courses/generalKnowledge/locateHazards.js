@@ -182,7 +182,7 @@ function createRemedyQuestion({ stage, random }) {
     interaction: 'matchRemedies',
     prompt: {
       zhHant: '找出四個危險，配上解決方法。',
-      en: 'Find four dangers and give each its fix.',
+      en: 'Find 4 dangers and give each its fix.',
     },
     promptAudio: createCantoneseClip(
       '有四個地方好危險。將下面嘅嘢，放去幫到手嘅地方吖。',

@@ -99,6 +99,7 @@ export function ChooseSocialResponse({ question, feedback, onAnswer }) {
               scene={scene}
               frame={frames[index]}
               isCorrect={choice === action && feedback.isCorrect}
+              isSelected={choice === action}
               isHighlighted={choice === action && !isJudged}
               onPress={() => selectAction(choice)}
             />

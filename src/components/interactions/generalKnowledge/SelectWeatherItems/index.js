@@ -19,7 +19,7 @@ import { OutingBag } from './OutingBag';
 const SCENE_FRAME = { x: 0, y: 0, width: 320, height: 296 };
 const SIGNAL_FRAME = { x: 12, y: 12, width: 76, height: 76 };
 const REWARD_FRAME = { x: 8, y: 84, width: 92, height: 92 };
-const ITEM_AREA = { x: 4, y: 302, width: 312, height: 76 };
+const ITEM_AREA = { x: 7, y: 302, width: 306, height: 73 };
 const DINO_POINT = { x: 166, y: 210 };
 const CONFIRM_POINT = { x: 277, y: 251 };
 const PIPS_POINT = { x: 277, y: 196 };
@@ -38,7 +38,7 @@ export function SelectWeatherItems({ question, feedback, onAnswer }) {
   const frames = layOutGrid({
     area: ITEM_AREA,
     count: choices.length,
-    gap: 6,
+    gap: 10,
     maximumWidth: 92,
   });
   const [wornItems, packedItems] = partition(chosenItems, 'slot');

@@ -22,8 +22,8 @@ import { LanternHook } from './LanternHook';
 import { ARCHWAY_FRAME, layOutLanterns } from './lanternLayout';
 
 const CHOICE_AREA = { x: 8, y: 234, width: 304, height: 72 };
-const UNDO_CENTER = { x: 110, y: 345 };
-const CONFIRM_CENTER = { x: 206, y: 345 };
+const UNDO_CENTER = { x: 110, y: 343 };
+const CONFIRM_CENTER = { x: 206, y: 343 };
 
 /**
  * Drag a lantern to a gap, or tap it to fill the next gap; then confirm. The

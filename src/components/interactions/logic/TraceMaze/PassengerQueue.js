@@ -2,16 +2,18 @@ import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { COLORS, PALETTE, RADII } from '../../../../config/theme';
 import { layOutGrid } from '../../../../utils/frames';
+import { Badge } from '../../../shared/Badge';
 import { CheeringImage } from '../../../stage/CheeringImage';
 import { NumberTag } from '../../../stage/NumberTag';
-import { StageImage } from '../../../stage/StageImage';
+import { useStage } from '../../../stage/StageContext';
 import { StageView } from '../../../stage/StageView';
 
 const QUEUE_AREA = { x: 0, y: 2, width: 320, height: 52 };
-const TICK_SIZE = 24;
+const TICK_SIZE = 22;
 
 /** The `stops` to visit, in order. The first `visitedCount` are ticked and the next is highlighted. */
 export function PassengerQueue({ stops, visitedCount }) {
+  const { scale } = useStage();
   const frames = layOutGrid({
     area: QUEUE_AREA,
     count: stops.length,
@@ -45,15 +47,13 @@ export function PassengerQueue({ stops, visitedCount }) {
           />
         )}
         {isVisited && (
-          <StageImage
-            id="icon_tick"
-            frame={{
-              x: frame.x + 32,
-              y: frame.y + 30,
-              width: TICK_SIZE,
-              height: TICK_SIZE,
-            }}
-          />
+          <StageView frame={frame}>
+            <Badge
+              kind="completed"
+              size={TICK_SIZE * scale}
+              style={styles.tick}
+            />
+          </StageView>
         )}
       </Fragment>
     );
@@ -63,6 +63,7 @@ export function PassengerQueue({ stops, visitedCount }) {
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.chip, backgroundColor: COLORS.surface },
   visited: { backgroundColor: PALETTE.green200 },
+  tick: { top: '60%' },
   next: {
     borderWidth: 3,
     borderColor: COLORS.colorAccentDark,

@@ -20,7 +20,7 @@ import {
 } from './scaleLayout';
 
 const CHOICE_AREA = { x: 8, y: 284, width: 304, height: 92 };
-const CHOICE_GAP = 80;
+const CHOICE_GAP = 104;
 const CRATE_FRAMES = layOutGrid({
   area: CHOICE_AREA,
   count: 2,

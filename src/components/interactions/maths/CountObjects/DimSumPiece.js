@@ -42,7 +42,7 @@ export function DimSumPiece({
   const steamStyle = useFadeStyle(isServed ? 1 : 0, 500);
   const reactionStyle = useReactionStyle({ isCorrect: isServed });
   return (
-    <StageButton frame={frame} {...buttonProps}>
+    <StageButton frame={frame} aria-selected={Boolean(number)} {...buttonProps}>
       <StageImage id="bamboo_steamer" frame={innerFrame} style={steamerStyle} />
       <StageView frame={innerFrame} style={reactionStyle}>
         <Illustration

@@ -13,7 +13,6 @@ import { ConnectorDot, ConnectorLine } from './Connector';
 import { PairCard } from './PairCard';
 
 const PRESSED_SCALE = 0.94;
-const PRESS_TIMING = { duration: 80 };
 const SETTLE_TIMING = { duration: 180 };
 
 /**
@@ -34,39 +33,37 @@ export function SourceCard({
   const start = { x: frame.x + frame.width, y: frame.y + frame.height / 2 };
   const { x, y } = lineEnd ?? start;
   const end = useSharedValue(start);
-  const cardScale = useSharedValue(1);
+  const pressProgress = useSharedValue(0);
   const [releaseCount, countRelease] = useReducer(count => count + 1, 0);
 
   useEffect(() => {
     end.set(withTiming({ x, y }, SETTLE_TIMING));
   }, [x, y, releaseCount, end]);
 
-  const handleRelease = useLatestCallback(point => {
+  const handleRelease = useLatestCallback((point, isCancelled) => {
+    countRelease();
+    if (isCancelled) {
+      return;
+    }
     if (getDistanceToFrame(point, frame) === 0) {
       onPress();
     } else {
       onDrop(point);
     }
-    countRelease();
   });
 
-  const startTouch = () => {
-    'worklet';
-    cardScale.set(withTiming(PRESSED_SCALE, PRESS_TIMING));
-  };
   const moveLine = point => {
     'worklet';
     if (point.x > start.x) {
       end.set(point);
     }
   };
-  const endTouch = point => {
+  const endTouch = (point, isCancelled) => {
     'worklet';
-    cardScale.set(withTiming(1, SETTLE_TIMING));
-    scheduleOnRN(handleRelease, point);
+    scheduleOnRN(handleRelease, point, isCancelled);
   };
   const pressStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: cardScale.get() }],
+    transform: [{ scale: 1 - (1 - PRESSED_SCALE) * pressProgress.get() }],
   }));
 
   return (
@@ -85,7 +82,7 @@ export function SourceCard({
         aria-selected={isSelected}
         testID={testID}
         frame={frame}
-        onTouchStart={startTouch}
+        pressProgress={pressProgress}
         onTouchMove={moveLine}
         onTouchEnd={endTouch}
       />
