@@ -1,5 +1,6 @@
 const {
   createHintAction,
+  createPressAction,
   createSuccessAction,
   defineQuestionScreenshot,
 } = require('../support/gameScreenshots');
@@ -22,6 +23,7 @@ module.exports = [
   ['maze-N', 'trace-maze.N.3'],
   ['maze-K1-success', 'trace-maze.K1.2', createSuccessAction(traceMaze)],
   ['maze-K2', 'trace-maze.K2.3'],
+  ['maze-K2-pressed', 'trace-maze.K2.3', createPressAction('road-map')],
   ['maze-K3', 'trace-maze.K3.3', collectFirstPassenger],
   ['robot-N', 'sequence-commands.N.1'],
   ['robot-K2-success', 'sequence-commands.K2.3', createSuccessAction(sequenceCommands)],

@@ -1,5 +1,6 @@
 const {
   createHintAction,
+  createPressAction,
   createSuccessAction,
   defineQuestionScreenshot,
 } = require('../support/gameScreenshots');
@@ -21,6 +22,7 @@ module.exports = [
   ['balance-N', 'balance-scale.N.1'],
   ['balance-N-success', 'balance-scale.N.1', createSuccessAction(compareWeights)],
   ['balance-K1', 'balance-scale.K1.3'],
+  ['balance-K1-pressed', 'balance-scale.K1.3', createPressAction('zone-pan', -50)],
   ['balance-K2-success', 'balance-scale.K2.2', createSuccessAction(balanceScale)],
   ['balance-K3', 'balance-scale.K3.3', balanceScale.miss],
   ['shapes-N', 'compose-shapes.N.3'],

@@ -1,4 +1,7 @@
-const { defineQuestionScreenshot } = require('../support/gameScreenshots');
+const {
+  createPressAction,
+  defineQuestionScreenshot,
+} = require('../support/gameScreenshots');
 const {
   dragRightCoins,
   solveClock,
@@ -20,9 +23,15 @@ module.exports = [
   ['machine-success', 'exchange-coins.K2.2', solveExchange],
   ['clock-N', 'set-clock.N.2'],
   ['clock-K2', 'set-clock.K2.1'],
+  ['clock-K2-pressed', 'set-clock.K2.1', createPressAction('clock', 90)],
   ['clock-K3', 'set-clock.K3.3'],
   ['clock-success', 'set-clock.K3.2', solveClock],
   ['wheel-N', 'select-time-period.N.1'],
+  [
+    'wheel-K2-pressed',
+    'select-time-period.K2.1',
+    createPressAction('wheel', 90),
+  ],
   ['wheel-K3', 'select-time-period.K3.2', tapRightCabin],
   ['wheel-success', 'select-time-period.K3.1', solveWheel],
 ].map(([name, contentId, act]) =>

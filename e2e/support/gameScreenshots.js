@@ -1,4 +1,4 @@
-const { waitForTestId } = require('./gestures');
+const { dispatchTouch, getCenter, waitForTestId } = require('./gestures');
 const {
   createQuestionQuery,
   revealQuestion,
@@ -35,8 +35,17 @@ function createHintAction({ miss }) {
   };
 }
 
+/** Returns an `act` that leaves a finger on `testId`, `offsetY` pixels below its centre. */
+function createPressAction(testId, offsetY = 0) {
+  return async page => {
+    const { x, y } = await getCenter(page, testId);
+    await dispatchTouch(page, 'touchStart', [{ x, y: y + offsetY }]);
+  };
+}
+
 module.exports = {
   createHintAction,
+  createPressAction,
   createSuccessAction,
   defineQuestionScreenshot,
 };
