@@ -28,6 +28,7 @@ function defineScreenshot(
 
 module.exports = [
   defineScreenshot('hub', 'Chapter3', { sample: 'free' }),
+  defineScreenshot('hub-progress', 'Chapter3', { sample: 'report' }),
   defineScreenshot('reader', 'StoryReader'),
   defineScreenshot('reader-word', 'StoryReader', {
     testIds: ['next-page', 'next-page', 'story-word-3', 'grapheme-1'],

@@ -19,6 +19,9 @@ const HEADER_HEIGHT = 100;
 /** The least distance from one card to the next, as a fraction of their width. */
 const CARD_PITCH_RATIO = 0.5;
 
+// On a narrower window, the star total leaves no room for the title in both languages.
+const MINIMUM_SUBTITLE_WINDOW_WIDTH = 375;
+
 export function Chapter3Screen() {
   const { getText, getSubtitle } = useLocalizedText();
   const { width, height, insets } = useLayout();
@@ -42,7 +45,9 @@ export function Chapter3Screen() {
       isScrollable
       backdrop="backdrop_seaside"
       title={getText(CHAPTERS[3].title)}
-      subtitle={getSubtitle(CHAPTERS[3].title)}
+      subtitle={
+        width >= MINIMUM_SUBTITLE_WINDOW_WIDTH && getSubtitle(CHAPTERS[3].title)
+      }
       headerRight={<StarTotal />}
     >
       <ScrollView
