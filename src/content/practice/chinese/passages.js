@@ -2,6 +2,7 @@ import { createWordChoice } from '../../questionParts';
 import { createCardQuestion, definePrompt, splitIds } from '../cardQuestions';
 import {
   JYUTPING_HEIGHT,
+  STIMULUS_WIDTH,
   drawChinese,
   drawImage,
   drawJyutping,
@@ -41,9 +42,12 @@ const PASSAGES = [
   ['妹妹想上山。哥哥想看海。', '哥哥想去哪裏？', 'Where does the big brother want to go?', '哥哥想去邊度呀？', 'sea mountain school'],
 ];
 
-function placeSentence(sentence, lineIndex) {
+function placeSentence(sentence, lineIndex, sentences) {
+  const maximumLength = Math.max(...sentences.map(({ length }) => length));
+  const left =
+    (STIMULUS_WIDTH - maximumLength * CHARACTER_WIDTH - FULL_STOP_WIDTH) / 2;
   const top = 70 + lineIndex * LINE_HEIGHT;
-  const getLeft = index => 8 + index * CHARACTER_WIDTH;
+  const getLeft = index => left + index * CHARACTER_WIDTH;
   return [
     ...Array.from(sentence).flatMap((character, index) => [
       placePart(drawChinese(character), [

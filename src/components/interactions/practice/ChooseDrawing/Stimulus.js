@@ -18,7 +18,14 @@ export function Stimulus({ drawing, frame, filling }) {
   const { getText } = useLocalizedText();
   const reactionStyle = useReactionStyle({ isCorrect: Boolean(filling) });
   return (
-    <StageView frame={frame} style={[styles.card, reactionStyle]}>
+    <StageView
+      frame={frame}
+      style={[
+        styles.card,
+        { borderRadius: RADII.childCard * scale },
+        reactionStyle,
+      ]}
+    >
       <Drawing
         drawing={drawing}
         width={frame.width * scale}
@@ -49,7 +56,6 @@ export function Stimulus({ drawing, frame, filling }) {
 const styles = StyleSheet.create({
   card: {
     ...SHADOW,
-    borderRadius: RADII.childCard,
     backgroundColor: COLORS.background,
   },
   speakerMark: { position: 'absolute', right: 0, bottom: 0 },
