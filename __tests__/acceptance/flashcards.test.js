@@ -1,7 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { ROUTES } from '../../src/config/routeNames';
 import { getClipKey } from '../../src/content/clips';
 import { DECKS } from '../../src/content/flashcards/cards';
+import { createAudioService } from '../../src/services/AudioService/createAudioService';
 import { selectResults } from '../../src/state/selectors/progressSelectors';
 import { pressTestId, waitUntil } from '../support/actions';
 import { readStoredState, renderApp } from '../support/renderApp';
@@ -45,6 +46,16 @@ describe('the free tier', () => {
     expect(spokenKeys.join()).not.toMatch(/蘋果|apple/);
   });
 
+  test('a repeated tap on a locked card opens one "ask a grown-up" card', async () => {
+    await openCards({ wordIds: ['apple'] });
+    const lockedCard = screen.getByTestId('locked-card');
+    await pressTestId('locked-card');
+    fireEvent.press(lockedCard);
+    expect(screen.getAllByTestId('ask-grown-up', HIDDEN_ELEMENTS)).toHaveLength(
+      1,
+    );
+  });
+
   test('leaving the "ask a grown-up" card returns to the same card', async () => {
     await openCards({ wordIds: ['cat', 'apple'] });
     await turnCards(1);
@@ -55,6 +66,11 @@ describe('the free tier', () => {
 });
 
 describe('a card', () => {
+  test('disables a row whose clip is missing', async () => {
+    await openDeck({ services: { audio: createAudioService({}) } });
+    expect(within(getCurrentCard()).getByTestId('card-english')).toBeDisabled();
+  });
+
   test('shows the picture, the word, its Jyutping, English and an example', async () => {
     await openDeck();
     const card = within(getCurrentCard());
