@@ -33,7 +33,7 @@ export function SetComplete({ system, glyphs, onReplay }) {
         <AppText
           role="heading"
           isBold
-          size={38 * scale}
+          size={32 * scale}
           color={COLORS.textInverse}
           align="center"
           style={[
