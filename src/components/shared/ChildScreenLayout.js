@@ -16,8 +16,10 @@ const PANEL_OVERLAP = 4;
 
 function ScreenTitle({ title, subtitle, hasHeaderRight }) {
   const { uiScale, width } = useLayout();
-  const longTitleSize = width < 360 && hasHeaderRight ? 17 : 20;
-  const size = title.length > LONG_TITLE_LENGTH ? longTitleSize : 24;
+  const isNarrow = width < 360 && hasHeaderRight;
+  const [longTitleSize, shortTitleSize] = isNarrow ? [17, 20] : [20, 24];
+  const size =
+    title.length > LONG_TITLE_LENGTH ? longTitleSize : shortTitleSize;
   return (
     <View>
       <AppText role="heading" isBold size={size * uiScale} numberOfLines={2}>
