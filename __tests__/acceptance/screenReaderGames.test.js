@@ -49,6 +49,27 @@ test('an object in the attic is chosen by its name', async () => {
   expect(screen.getByTestId('dino-cheer')).toBeOnTheScreen();
 });
 
+test('VoiceOver’s double tap presses a button', async () => {
+  const { answer } = await openFirstQuestion('count-objects.N.1');
+
+  fireEvent(screen.getByTestId(`choice-${answer.value}`), 'accessibilityTap');
+  await advanceTime(1);
+
+  expect(screen.getByTestId('dino-cheer')).toBeOnTheScreen();
+});
+
+test('shapes are fitted by choosing each one and then the building site', async () => {
+  await openFirstQuestion('compose-shapes.N.1');
+
+  for (const piece of screen.getAllByTestId(/^piece-/)) {
+    await performAction(piece, 'activate');
+    await activateButton('Building site');
+  }
+  await performAction(screen.getByTestId('confirm'), 'activate');
+
+  expect(screen.getByTestId('dino-cheer')).toBeOnTheScreen();
+});
+
 test('the clock reads out the time that an adjustment sets', async () => {
   await openFirstQuestion('set-clock.K3.1');
   const clock = screen.getByRole('adjustable', { name: 'Clock hands' });

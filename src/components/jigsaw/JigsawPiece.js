@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { createCenteredFrame, getFrameCenter } from '../../utils/frames';
-import { getButtonAccessibilityProps } from '../shared/TapTarget';
+import { getButtonAccessibilityProps } from '../shared/accessibilityProps';
 import { useRevealStyle } from '../stage/motion';
 import { useDraggable } from '../stage/useDraggable';
 import { PieceImage } from './PieceImage';

@@ -21,13 +21,13 @@ import {
 import { GRAPHEME_CLIPS } from '../../content/phonics';
 import { useAudio } from '../../hooks/useAudio';
 import { useLayout } from '../../hooks/useLayout';
+import { getButtonAccessibilityProps } from '../shared/accessibilityProps';
 import { Illustration } from '../shared/Illustration';
-import { getButtonAccessibilityProps } from '../shared/TapTarget';
+import { PRESS_TIMING } from '../shared/pressTiming';
 import { GraphemeTile } from './GraphemeTile';
 
 const GUIDE_DURATION_MS = 1800;
 const HELD_KNOB_SCALE = 1.1;
-const PRESS_TIMING = { duration: 80 };
 
 function SlideGuide({ distance, size }) {
   const progress = useSharedValue(0);

@@ -3,8 +3,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTap } from './useTap';
 
-export { getButtonAccessibilityProps } from './useTap';
-
 /** A button of any look, which shrinks to `pressedScale` while it is pressed. */
 export function TapTarget({
   onPress,

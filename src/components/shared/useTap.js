@@ -6,31 +6,12 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
+import { getButtonAccessibilityProps } from './accessibilityProps';
+import { PRESS_TIMING } from './pressTiming';
 
 // Small children press for long and slide while they do.
 const MAXIMUM_TAP_DURATION_MS = 5000;
 const MAXIMUM_TAP_DISTANCE = 24;
-const ACTIVATE_ACTIONS = [{ name: 'activate' }];
-
-/** The timing of every press. It starts half-way, so that the first frame already shows it. */
-export const PRESS_TIMING = {
-  duration: 80,
-  easing: time => {
-    'worklet';
-    return (1 + time) / 2;
-  },
-};
-
-/** Returns the props that make a view with its own gesture a button for screen readers. */
-export function getButtonAccessibilityProps(label, onActivate) {
-  return {
-    accessible: true,
-    role: 'button',
-    'aria-label': label,
-    accessibilityActions: ACTIVATE_ACTIONS,
-    onAccessibilityAction: onActivate,
-  };
-}
 
 /**
  * The behaviour of every button. It tracks its own finger, so a palm elsewhere

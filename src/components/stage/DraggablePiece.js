@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { COLORS, PALETTE } from '../../config/theme';
-import { getButtonAccessibilityProps } from '../shared/TapTarget';
+import { getButtonAccessibilityProps } from '../shared/accessibilityProps';
 import { useRevealStyle } from './motion';
 import { getFrameStyle, useStage } from './StageContext';
 import { useDraggable } from './useDraggable';

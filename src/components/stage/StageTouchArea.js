@@ -3,7 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { COLORS, RADII } from '../../config/theme';
 import { createCenteredFrame } from '../../utils/frames';
-import { PRESS_TIMING } from './motion';
+import { PRESS_TIMING } from '../shared/pressTiming';
 import { getFrameStyle, useStage } from './StageContext';
 import { StageView } from './StageView';
 import { usePointerGesture } from './usePointerGesture';

@@ -1,33 +1,41 @@
-import { StyleSheet } from 'react-native';
-import {
-  interpolateColor,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { COLORS, RADII } from '../../config/theme';
-import { StageButton } from './StageButton';
+import { useTap } from '../shared/useTap';
+import { getFrameStyle, useStage } from './StageContext';
 
-/** A StageButton without content, over a part of the scene. It is highlighted while pressed. */
-export function StageZone(buttonProps) {
-  const pressProgress = useSharedValue(0);
-  // Not opacity: a view with an opacity of 0 receives no native touches.
+/** A button without content on `frame`, over a part of the scene. It is highlighted while pressed. */
+export function StageZone({ frame, onPress, label, isDisabled, testID }) {
+  const { scale } = useStage();
+  const { pressProgress, detectorProps, buttonProps } = useTap({
+    onPress,
+    label,
+    isDisabled,
+  });
+  // On a child, because a view with an opacity of 0 receives no native touches.
   const highlightStyle = useAnimatedStyle(() => ({
-    backgroundColor: interpolateColor(
-      pressProgress.get(),
-      [0, 1],
-      [COLORS.transparent, COLORS.touchHighlight],
-    ),
+    opacity: pressProgress.get(),
   }));
   return (
-    <StageButton
-      {...buttonProps}
-      pressedScale={1}
-      pressProgress={pressProgress}
-      style={[styles.zone, highlightStyle]}
-    />
+    <GestureDetector {...detectorProps}>
+      <View
+        {...buttonProps}
+        testID={testID}
+        style={[getFrameStyle(frame, scale), isDisabled && styles.disabled]}
+      >
+        <Animated.View style={[styles.highlight, highlightStyle]} />
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  zone: { borderRadius: RADII.parentCard },
+  disabled: { pointerEvents: 'none' },
+  highlight: {
+    flex: 1,
+    borderRadius: RADII.parentCard,
+    backgroundColor: COLORS.touchHighlight,
+    pointerEvents: 'none',
+  },
 });

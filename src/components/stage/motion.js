@@ -10,7 +10,6 @@ import {
 import { useStage } from './StageContext';
 
 const REVEAL_DURATION_MS = 200;
-export const PRESS_TIMING = { duration: 80 };
 export const SETTLE_SPRING = { duration: 280, dampingRatio: 0.8 };
 
 /** Returns a shared value that moves to `target` whenever it changes. */

@@ -18,7 +18,7 @@ function findZoneAt(point, zones) {
  * Pieces and `zones` have an `id`, a `label` and optionally an `audio` clip;
  * a zone also has a `frame`. `onPlace(pieceId, zoneId)` gets a null `zoneId`
  * for a drop outside every zone. Spread `getPieceProps(piece)` on a
- * DraggablePiece and `getZoneProps(zone)` on a StageButton.
+ * DraggablePiece and `getZoneProps(zone)` on a StageZone or StageButton.
  */
 export function useDragAndDrop({ zones, onPlace }) {
   const [selectedId, setSelectedId] = useState(null);

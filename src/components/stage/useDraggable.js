@@ -8,7 +8,8 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { createCenteredFrame, getFrameCenter } from '../../utils/frames';
-import { PRESS_TIMING, SETTLE_SPRING } from './motion';
+import { PRESS_TIMING } from '../shared/pressTiming';
+import { SETTLE_SPRING } from './motion';
 import { getFrameStyle, useStage } from './StageContext';
 import { usePointerGesture } from './usePointerGesture';
 

@@ -1,7 +1,10 @@
+import chunk from 'lodash/chunk';
 import omitBy from 'lodash/omitBy';
 import pickBy from 'lodash/pickBy';
 
 const RETRY_DELAY_MS = 5000;
+/** SQLite before Android 12 accepts 999 variables in a statement. */
+const MAXIMUM_KEY_COUNT = 900;
 
 /**
  * Rows of the key-value store `storage`, addressed by key prefix. A change
@@ -34,8 +37,8 @@ export function createBufferedStorage({ storage, onFailure, onRecovery }) {
       ...storedKeys.filter(key => hasPrefix(key, prefixes)),
       ...Object.keys(rows).filter(key => rows[key] === null),
     ];
-    if (removedKeys.length > 0) {
-      await storage.removeMany(removedKeys);
+    for (const keys of chunk(removedKeys, MAXIMUM_KEY_COUNT)) {
+      await storage.removeMany(keys);
     }
     pendingPrefixes = pendingPrefixes.slice(prefixes.length);
     const writtenRows = pickBy(rows);

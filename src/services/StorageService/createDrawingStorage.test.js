@@ -83,6 +83,21 @@ test('removing drawing 1 leaves drawing 10', async () => {
   expect(await drawings.listDrawingIds('mei')).toEqual([10, 2]);
 });
 
+test('a profile’s 2,400 rows are removed within SQLite’s limit of 999 keys', async () => {
+  const { drawings, storage } = createSubject();
+  range(2400).forEach(index =>
+    storage.rows.set(`drawings/mei/1/${index}`, 'red,26,0a1'),
+  );
+  const removeMany = jest.spyOn(storage, 'removeMany');
+
+  await drawings.removeProfileDrawings('mei');
+
+  expect(storage.rows.size).toBe(0);
+  expect(removeMany.mock.calls.filter(([keys]) => keys.length > 999)).toEqual(
+    [],
+  );
+});
+
 test('a drawing with a missing row is refused', async () => {
   const { addMarks, drawings, storage } = createSubject();
   await addMarks(createMarks(3 * MARKS_PER_ROW));

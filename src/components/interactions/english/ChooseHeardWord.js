@@ -15,7 +15,7 @@ import { CheeringImage } from '../../stage/CheeringImage';
 import { ChoiceGroup } from '../../stage/ChoiceGroup';
 import { GuideHand } from '../../stage/GuideHand';
 import { SparkleBurst } from '../../stage/SparkleBurst';
-import { StageButton } from '../../stage/StageButton';
+import { StageZone } from '../../stage/StageZone';
 import { useStage } from '../../stage/StageContext';
 import { StageView } from '../../stage/StageView';
 import { WordButton } from './WordButton';
@@ -49,7 +49,7 @@ export function ChooseHeardWord({ question, feedback, onAnswer }) {
         frame={RADIO_FRAME}
         isCheering={feedback.isCorrect}
       />
-      <StageButton
+      <StageZone
         testID="replay-word"
         label={t('common.listen')}
         frame={RADIO_FRAME}

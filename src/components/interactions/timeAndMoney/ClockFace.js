@@ -11,7 +11,7 @@ import { COLORS, FONT_SIZES, PALETTE } from '../../../config/theme';
 import { getHandAngle } from '../../../domain/clock';
 import { getPointAtAngle } from '../../../domain/dial';
 import { AppText } from '../../shared/AppText';
-import { PRESS_TIMING } from '../../stage/motion';
+import { PRESS_TIMING } from '../../shared/pressTiming';
 import { HAND_SHAPES } from './clockHandShapes';
 
 /* Lengths are in a view box whose centre is the origin and whose radius is 100. */

@@ -3,7 +3,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { ColouringPage } from '../../../components/art/ColouringPage';
-import { getButtonAccessibilityProps } from '../../../components/shared/TapTarget';
+import { getButtonAccessibilityProps } from '../../../components/shared/accessibilityProps';
 import {
   TouchRipple,
   useTouchRipple,

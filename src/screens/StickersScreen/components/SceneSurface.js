@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
+import { getButtonAccessibilityProps } from '../../../components/shared/accessibilityProps';
 import { AppText } from '../../../components/shared/AppText';
 import { Backdrop } from '../../../components/shared/Backdrop';
 import { Dino } from '../../../components/shared/Dino';
 import { SpeechBubble } from '../../../components/shared/SpeechBubble';
-import { getButtonAccessibilityProps } from '../../../components/shared/TapTarget';
 import { useStage } from '../../../components/stage/StageContext';
 import { StageTouchArea } from '../../../components/stage/StageTouchArea';
 import { StageView } from '../../../components/stage/StageView';

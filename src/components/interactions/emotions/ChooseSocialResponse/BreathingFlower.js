@@ -13,7 +13,7 @@ import useLatestCallback from 'use-latest-callback';
 import { COLORS, PALETTE, RADII } from '../../../../config/theme';
 import { useAudio } from '../../../../hooks/useAudio';
 import { createCenteredFrame } from '../../../../utils/frames';
-import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
+import { getButtonAccessibilityProps } from '../../../shared/accessibilityProps';
 import { GuideHand } from '../../../stage/GuideHand';
 import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';

@@ -10,7 +10,7 @@ import { CheeringImage } from '../../../stage/CheeringImage';
 import { DraggablePiece } from '../../../stage/DraggablePiece';
 import { GuideHand } from '../../../stage/GuideHand';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
-import { StageButton } from '../../../stage/StageButton';
+import { StageZone } from '../../../stage/StageZone';
 import { StageView } from '../../../stage/StageView';
 import { useDragAndDrop } from '../../../stage/useDragAndDrop';
 import { WordButton } from '../WordButton';
@@ -61,7 +61,7 @@ export function BlendPhonemes({ question, feedback, onAnswer }) {
           isCheering={isCorrect}
         />
       </StageView>
-      <StageButton {...getZoneProps(DINO_ZONE)} />
+      <StageZone {...getZoneProps(DINO_ZONE)} />
       {choices.map((choice, index) => {
         const isEaten = isCorrect && index === answerIndex;
         const frame = trayFrames[index];

@@ -6,7 +6,7 @@ import { ConfirmButton } from '../../../stage/ConfirmButton';
 import { DraggablePiece } from '../../../stage/DraggablePiece';
 import { GuideHand } from '../../../stage/GuideHand';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
-import { StageButton } from '../../../stage/StageButton';
+import { StageZone } from '../../../stage/StageZone';
 import { StageImage } from '../../../stage/StageImage';
 import { StageView } from '../../../stage/StageView';
 import { useArrangement } from '../useArrangement';
@@ -81,7 +81,7 @@ export function ReadEnglishSentences({ question, feedback, onAnswer }) {
         <StageImage key={id} id={illustration} frame={frame} />
       ))}
       {zones.map(zone => (
-        <StageButton key={zone.id} {...arrangement.getZoneProps(zone)} />
+        <StageZone key={zone.id} {...arrangement.getZoneProps(zone)} />
       ))}
       {choices.map(piece => {
         const frame = getPieceFrame(piece.id);

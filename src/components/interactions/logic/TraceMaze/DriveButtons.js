@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { listOpenDirections } from '../../../../domain/maze';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 import { getCellFrame, getNeighbor } from '../../../../utils/gridCells';
-import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
+import { getButtonAccessibilityProps } from '../../../shared/accessibilityProps';
 import { StageView } from '../../../stage/StageView';
 
 /**

@@ -15,6 +15,7 @@ import {
 } from '../../../../domain/skyline';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 import { createCenteredFrame, getFrameCenter } from '../../../../utils/frames';
+import { getButtonAccessibilityProps } from '../../../shared/accessibilityProps';
 import { ConfirmButton } from '../../../stage/ConfirmButton';
 import { DraggablePiece } from '../../../stage/DraggablePiece';
 import { GuideHand } from '../../../stage/GuideHand';
@@ -106,6 +107,20 @@ export function ComposeShapes({ question, feedback, onAnswer }) {
     }
   };
 
+  // A screen reader cannot point, so it sends the piece to where the piece belongs.
+  const placeSelectedPiece = () => {
+    const move = planRemainingMoves({
+      board,
+      pieces,
+      sectors: answer.value,
+    })?.find(({ piece }) => piece.id === selectedId);
+    handleBoardPress(
+      move
+        ? layout.toStagePoint(getPositionCenter(move.position))
+        : getFrameCenter(BOARD_FRAME),
+    );
+  };
+
   return (
     <>
       <Blueprint
@@ -139,7 +154,10 @@ export function ComposeShapes({ question, feedback, onAnswer }) {
       {selectedId !== null && (
         <StageTouchArea
           testID="zone-board"
-          label={t('mathsGames.buildingSite')}
+          {...getButtonAccessibilityProps(
+            t('mathsGames.buildingSite'),
+            placeSelectedPiece,
+          )}
           frame={BOARD_FRAME}
           hasMarker
           style={styles.touchArea}

@@ -7,7 +7,7 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { getDistanceToFrame } from '../../../../utils/frames';
-import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
+import { getButtonAccessibilityProps } from '../../../shared/accessibilityProps';
 import { StageTouchArea } from '../../../stage/StageTouchArea';
 import { ConnectorDot, ConnectorLine } from './Connector';
 import { PairCard } from './PairCard';

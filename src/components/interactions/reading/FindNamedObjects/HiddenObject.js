@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
-import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
+import { getButtonAccessibilityProps } from '../../../shared/accessibilityProps';
 import { ChoiceFace } from '../../../stage/ChoiceFace';
 import { useReactionStyle } from '../../../stage/motion';
 import { useStage } from '../../../stage/StageContext';

@@ -6,7 +6,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
-import { getButtonAccessibilityProps } from '../../../shared/TapTarget';
+import { getButtonAccessibilityProps } from '../../../shared/accessibilityProps';
 import { useStage } from '../../../stage/StageContext';
 import { StageImage } from '../../../stage/StageImage';
 import { StageTouchArea } from '../../../stage/StageTouchArea';

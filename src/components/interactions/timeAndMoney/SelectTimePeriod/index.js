@@ -5,9 +5,9 @@ import { getArcPoints, getShortestRotation } from '../../../../domain/dial';
 import { useAudio } from '../../../../hooks/useAudio';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 import { createCenteredFrame } from '../../../../utils/frames';
+import { getAdjustableProps } from '../../../shared/accessibilityProps';
 import { AppText } from '../../../shared/AppText';
 import { ConfirmButton } from '../../../stage/ConfirmButton';
-import { getAdjustableProps } from '../../../stage/getAdjustableProps';
 import { GuideHand } from '../../../stage/GuideHand';
 import { useFadeStyle } from '../../../stage/motion';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
@@ -82,7 +82,10 @@ export function SelectTimePeriod({ question, feedback, onAnswer }) {
       <StageImage id="wheel_stand" frame={STAND_FRAME} />
       <StageTouchArea
         {...wheel.touchHandlers}
-        {...getAdjustableProps(selectedName, wheel.stepWheel)}
+        {...getAdjustableProps({
+          valueText: selectedName,
+          onStep: wheel.stepWheel,
+        })}
         testID="wheel"
         label={t('timeAndMoneyGames.wheel')}
         frame={WHEEL_FRAME}

@@ -15,8 +15,8 @@ import {
 import { useAudio } from '../../../../hooks/useAudio';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
 import { createCenteredFrame } from '../../../../utils/frames';
+import { getAdjustableProps } from '../../../shared/accessibilityProps';
 import { ConfirmButton } from '../../../stage/ConfirmButton';
-import { getAdjustableProps } from '../../../stage/getAdjustableProps';
 import { GuideHand } from '../../../stage/GuideHand';
 import { useReactionStyle } from '../../../stage/motion';
 import { SparkleBurst } from '../../../stage/SparkleBurst';
@@ -107,7 +107,10 @@ export function SetClock({ question, feedback, onAnswer }) {
       ))}
       <StageTouchArea
         {...clock.touchHandlers}
-        {...getAdjustableProps(getText(timeLabel), clock.stepTime)}
+        {...getAdjustableProps({
+          valueText: getText(timeLabel),
+          onStep: clock.stepTime,
+        })}
         testID="clock"
         label={t('timeAndMoneyGames.clock')}
         frame={CLOCK_FRAME}

@@ -12,7 +12,7 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import useLatestCallback from 'use-latest-callback';
 import { useTimeout } from '../../../../components/actionToys/useTimeout';
-import { getButtonAccessibilityProps } from '../../../../components/shared/TapTarget';
+import { getButtonAccessibilityProps } from '../../../../components/shared/accessibilityProps';
 import { GuideHand } from '../../../../components/stage/GuideHand';
 import { SparkleBurst } from '../../../../components/stage/SparkleBurst';
 import { StageImage } from '../../../../components/stage/StageImage';

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { getAdjustableProps } from '../../../../components/shared/accessibilityProps';
 import {
   TouchRipple,
   useTouchRipple,
 } from '../../../../components/shared/TouchRipple';
 import { getNearestLane } from '../../../../domain/harbourRace';
 import { getRoadOffset } from '../roadProjection';
-
-const STEERING_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /**
  * A touch steers when it lands and when it crosses into another lane, so a
@@ -50,18 +49,18 @@ export function SteeringArea({ road, driving: { lane, steerTo, endTouch } }) {
     onTouchesUp: endTouch,
   });
 
+  const changeLane = step => {
+    steerTo(lane.get() + step);
+    endTouch();
+  };
+
   return (
     <GestureDetector gesture={pan}>
       <View
         testID="road"
         accessible
-        role="slider"
         aria-label={t('actionToys.racing.road')}
-        accessibilityActions={STEERING_ACTIONS}
-        onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-          steerTo(lane.get() + (actionName === 'increment' ? 1 : -1));
-          endTouch();
-        }}
+        {...getAdjustableProps({ onStep: changeLane })}
         style={StyleSheet.absoluteFill}
       >
         <TouchRipple ripple={ripple} />
