@@ -1,8 +1,10 @@
 import sortBy from 'lodash/sortBy';
+import { findQuestion } from '../../../src/content/catalog';
 import { getWord } from '../../../src/content/vocabulary';
 import {
   listIllustrations,
   listImages,
+  listLeaves,
   listTexts,
   pickById,
   pickCard,
@@ -134,4 +136,14 @@ testAnswerKeys('chinese', {
     ),
   11: solveSentenceOrder,
   12: solvePassage,
+});
+
+test('a passage reads 上 as a verb in 上山', () => {
+  const { scene } = findQuestion('practice-chinese.12/妹妹想上山');
+
+  const syllables = listLeaves(scene.stimulus).flatMap(
+    ({ jyutping }) => jyutping ?? [],
+  );
+
+  expect(syllables.join(' ')).toContain('soeng5 saan1');
 });

@@ -42,6 +42,14 @@ const PASSAGES = [
   ['妹妹想上山。哥哥想看海。', '哥哥想去哪裏？', 'Where does the big brother want to go?', '哥哥想去邊度呀？', 'sea mountain school'],
 ];
 
+// A character's reading where it starts one of these words, in place of getJyutping's.
+const FIRST_SYLLABLE_BY_WORD = { 上山: 'soeng5' };
+
+function getSyllable(sentence, index) {
+  const word = sentence.slice(index, index + 2);
+  return FIRST_SYLLABLE_BY_WORD[word] ?? getJyutping(sentence[index]);
+}
+
 function placeSentence(sentence, lineIndex, sentences) {
   const maximumLength = Math.max(...sentences.map(({ length }) => length));
   const left =
@@ -56,7 +64,7 @@ function placeSentence(sentence, lineIndex, sentences) {
         CHARACTER_WIDTH,
         LINE_HEIGHT,
       ]),
-      placePart(drawJyutping(getJyutping(character)), [
+      placePart(drawJyutping(getSyllable(sentence, index)), [
         getLeft(index) - JYUTPING_OVERHANG,
         top + 56,
         CHARACTER_WIDTH + 2 * JYUTPING_OVERHANG,
