@@ -7,7 +7,7 @@ import { Illustration } from '../../../components/shared/Illustration';
 import { RaisedButton } from '../../../components/shared/RaisedButton';
 import { StarRow } from '../../../components/shared/StarRow';
 import { LADDER_PASS_COUNT } from '../../../config/constants';
-import { COLORS, PALETTE, RADII, TONES } from '../../../config/theme';
+import { COLORS, PALETTE, TONES } from '../../../config/theme';
 import { useLocalizedText } from '../../../hooks/useLocalizedText';
 
 const LOOKS = {

@@ -36,6 +36,10 @@ export function DeckView({
   const [dialogWord, setDialogWord] = useState(null);
   const { word } = cards[cardIndex];
   const buttonSize = TOUCH_TARGETS.child * uiScale;
+  const controlsStyle = {
+    maxWidth: MAXIMUM_CONTROLS_WIDTH * uiScale,
+    marginBottom: isCompact ? 0 : 12,
+  };
 
   useEffect(() => {
     const introAudio = cardIndex === 0 && titleAudio;
@@ -92,10 +96,7 @@ export function DeckView({
         pageIndex={cardIndex}
         pageCount={cards.length}
         finishLabel={t('flashcards.finish')}
-        style={{
-          maxWidth: MAXIMUM_CONTROLS_WIDTH * uiScale,
-          marginBottom: isCompact ? 0 : 12,
-        }}
+        style={controlsStyle}
         onTurn={turnCard}
       >
         {word && (
