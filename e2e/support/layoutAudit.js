@@ -38,7 +38,9 @@ function describeElements() {
       parent.scrollHeight > parent.clientHeight) ||
       hasScrollingAncestor(parent));
   const findShown = selector =>
-    [...root.querySelectorAll(selector)].filter(isShown);
+    [...root.querySelectorAll(selector)]
+      .filter(element => !element.closest('[aria-hidden="true"]'))
+      .filter(isShown);
   return {
     buttons: findShown('[role="button"], [role="radio"]').map(button => ({
       name: button.dataset.testid ?? button.ariaLabel,
@@ -112,6 +114,8 @@ async function auditLayout(
   const { width, height } = page.viewportSize();
   const isUnderSystemBar = ({ box, isInScroller }) =>
     !isInScroller &&
+    // A dialog's scrim is meant to cover the whole window.
+    box.height < height &&
     (box.top < insets.top || box.bottom > height - insets.bottom + 1);
   return [
     ...buttons.flatMap(({ name, label, size, ...button }) => [

@@ -32,11 +32,11 @@ function definePaintTimer() {
       // A new observer reports in the next frame, or in this one if it is under way.
       const observer = new ResizeObserver(() => {
         observer.disconnect();
-        // Chromium holds back a setTimeout for 100 ms after a touch.
-        window.scheduler.postTask(
-          () => resolve(performance.now() - event.timeStamp),
-          { priority: 'user-blocking' },
-        );
+        // The next task and the next frame both follow the paint. Either can be
+        // first, because Chromium holds tasks back for 100 ms after a touch.
+        const resolveDelay = () => resolve(performance.now() - event.timeStamp);
+        window.scheduler.postTask(resolveDelay, { priority: 'user-blocking' });
+        requestAnimationFrame(resolveDelay);
       });
       observer.observe(document.documentElement);
     });

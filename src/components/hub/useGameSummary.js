@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { getGameItems } from '../../content/defineGame';
 import { summarizeStages } from '../../domain/courseProgress';
@@ -8,8 +9,11 @@ import { selectActiveProfile } from '../../state/selectors/profileSelectors';
 export function useGameSummary() {
   const { classLevel } = useSelector(selectActiveProfile);
   const getStatus = useContentStatus();
-  return game => {
-    const stages = getGameItems(game, classLevel).map(getStatus);
-    return { game, stages, ...summarizeStages(stages) };
-  };
+  return useCallback(
+    game => {
+      const stages = getGameItems(game, classLevel).map(getStatus);
+      return { game, stages, ...summarizeStages(stages) };
+    },
+    [classLevel, getStatus],
+  );
 }

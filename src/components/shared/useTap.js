@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTapGesture } from 'react-native-gesture-handler';
 import {
   useSharedValue,
@@ -27,23 +28,28 @@ export function useTap({ onPress, label, isDisabled = false }) {
     }
   });
 
-  const gesture = useTapGesture({
-    enabled: !isDisabled,
-    maxDuration: MAXIMUM_TAP_DURATION_MS,
-    maxDistance: MAXIMUM_TAP_DISTANCE,
-    onBegin: () => {
-      'worklet';
-      pressProgress.set(withTiming(1, PRESS_TIMING));
-    },
-    onActivate: () => {
-      'worklet';
-      scheduleOnRN(handlePress);
-    },
-    onFinalize: () => {
-      'worklet';
-      pressProgress.set(withSpring(0, { duration: 200 }));
-    },
-  });
+  // Memoised, because each new configuration is sent to the native handler.
+  const configuration = useMemo(
+    () => ({
+      enabled: !isDisabled,
+      maxDuration: MAXIMUM_TAP_DURATION_MS,
+      maxDistance: MAXIMUM_TAP_DISTANCE,
+      onBegin: () => {
+        'worklet';
+        pressProgress.set(withTiming(1, PRESS_TIMING));
+      },
+      onActivate: () => {
+        'worklet';
+        scheduleOnRN(handlePress);
+      },
+      onFinalize: () => {
+        'worklet';
+        pressProgress.set(withSpring(0, { duration: 200 }));
+      },
+    }),
+    [isDisabled, pressProgress, handlePress],
+  );
+  const gesture = useTapGesture(configuration);
 
   return {
     pressProgress,

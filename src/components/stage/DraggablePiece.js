@@ -3,6 +3,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { COLORS, PALETTE } from '../../config/theme';
 import { getButtonAccessibilityProps } from '../shared/accessibilityProps';
+import { deferWhileHidden } from './deferWhileHidden';
 import { useRevealStyle } from './motion';
 import { getFrameStyle, useStage } from './StageContext';
 import { useDraggable } from './useDraggable';
@@ -11,45 +12,47 @@ import { useDraggable } from './useDraggable';
  * A piece drawn on `frame` and touched on `targetFrame`. See useDraggable for
  * `onPress` and `onDrop`, which useDragAndDrop supplies.
  */
-export function DraggablePiece({
-  frame,
-  targetFrame = frame,
-  label,
-  isSelected = false,
-  onPress,
-  onDrop,
-  testID,
-  children,
-}) {
-  const { scale } = useStage();
-  const revealStyle = useRevealStyle();
-  const { gesture, style } = useDraggable({
-    frame: targetFrame,
+export const DraggablePiece = deferWhileHidden(
+  ({
+    frame,
+    targetFrame = frame,
+    label,
+    isSelected = false,
     onPress,
     onDrop,
-  });
-  const contentFrame = {
-    ...frame,
-    x: frame.x - targetFrame.x,
-    y: frame.y - targetFrame.y,
-  };
+    testID,
+    children,
+  }) => {
+    const { scale } = useStage();
+    const revealStyle = useRevealStyle();
+    const { gesture, style } = useDraggable({
+      frame: targetFrame,
+      onPress,
+      onDrop,
+    });
+    const contentFrame = {
+      ...frame,
+      x: frame.x - targetFrame.x,
+      y: frame.y - targetFrame.y,
+    };
 
-  return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View
-        {...getButtonAccessibilityProps(label, onPress)}
-        testID={testID}
-        aria-selected={isSelected}
-        style={[style, revealStyle]}
-      >
-        {isSelected && <View style={styles.selection} />}
-        <View style={[styles.content, getFrameStyle(contentFrame, scale)]}>
-          {children}
-        </View>
-      </Animated.View>
-    </GestureDetector>
-  );
-}
+    return (
+      <GestureDetector gesture={gesture}>
+        <Animated.View
+          {...getButtonAccessibilityProps(label, onPress)}
+          testID={testID}
+          aria-selected={isSelected}
+          style={[style, revealStyle]}
+        >
+          {isSelected && <View style={styles.selection} />}
+          <View style={[styles.content, getFrameStyle(contentFrame, scale)]}>
+            {children}
+          </View>
+        </Animated.View>
+      </GestureDetector>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   content: {

@@ -1,16 +1,24 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Illustration } from '../shared/Illustration';
-import { StageView } from './StageView';
+import { getFrameStyle, useStage } from './StageContext';
 
 /** The illustration `id` on `frame`. It takes no touches; `style` may be animated. */
 export function StageImage({ id, frame, style, ...imageProps }) {
+  const { scale } = useStage();
+  // An animated view costs several plain ones to mount.
+  const FrameView = style === undefined ? View : Animated.View;
   return (
-    <StageView frame={frame} style={[styles.image, style]}>
+    <FrameView style={[styles.image, getFrameStyle(frame, scale), style]}>
       <Illustration id={id} size="100%" {...imageProps} />
-    </StageView>
+    </FrameView>
   );
 }
 
 const styles = StyleSheet.create({
-  image: { pointerEvents: 'none' },
+  image: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

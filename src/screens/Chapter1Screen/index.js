@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -20,6 +20,7 @@ export function Chapter1Screen() {
   const { getText } = useLocalizedText();
   const { classLevel } = useSelector(selectActiveProfile);
   const getSummary = useGameSummary();
+  const summaries = useMemo(() => COURSE_GAMES.map(getSummary), [getSummary]);
   const [selectedGame, setSelectedGame] = useState(null);
   useSpeechOnFocus(CHAPTERS[1].greetingAudio);
 
@@ -33,7 +34,7 @@ export function Chapter1Screen() {
       headerRight={<StarTotal />}
     >
       <CoursePath
-        summaries={COURSE_GAMES.map(getSummary)}
+        summaries={summaries}
         bottomPadding={DOCK_OVERLAP}
         onSelect={setSelectedGame}
       />

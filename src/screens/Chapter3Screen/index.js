@@ -17,7 +17,7 @@ import { StoryCard } from './components/StoryCard';
 
 const HEADER_HEIGHT = 100;
 /** The least distance from one card to the next, as a fraction of their width. */
-const CARD_PITCH_RATIO = 0.5;
+const CARD_PITCH_RATIO = 0.52;
 
 // On a narrower window, the star total leaves no room for the title in both languages.
 const MINIMUM_SUBTITLE_WINDOW_WIDTH = 375;

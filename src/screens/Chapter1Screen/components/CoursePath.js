@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Illustration } from '../../../components/shared/Illustration';
 import { COLORS } from '../../../config/theme';
@@ -21,7 +21,7 @@ function getBadge(summary, isNext) {
 }
 
 /** The winding path of games. It opens scrolled to the next one, where Dino waits. */
-export function CoursePath({ summaries, bottomPadding, onSelect }) {
+export const CoursePath = memo(({ summaries, bottomPadding, onSelect }) => {
   const { width, height: windowHeight } = useLayout();
   const isFirstFrame = useIsFirstFrame();
   const scrollRef = useRef(null);
@@ -107,7 +107,7 @@ export function CoursePath({ summaries, bottomPadding, onSelect }) {
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/shared/AppText';
 import { Illustration } from '../../../components/shared/Illustration';
@@ -12,7 +13,7 @@ export const DOCK_OVERLAP = RADII.childCard;
 const ROOM_TONES = [TONES.violet, TONES.orange];
 
 /** The doors to the Practice Room and the Interview Class. */
-export function RoomDock() {
+export const RoomDock = memo(() => {
   const navigation = useNavigation();
   const { getText, getSubtitle } = useLocalizedText();
   const { insets, uiScale, isCompact } = useLayout();
@@ -41,7 +42,7 @@ export function RoomDock() {
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   dock: {

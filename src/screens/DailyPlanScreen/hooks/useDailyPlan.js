@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { getContentItems } from '../../../content/catalog';
 import { updateDailyPlan } from '../../../domain/dailyPlan';
-import { getLocalDate } from '../../../domain/dailyScores';
 import { useContentStatus } from '../../../hooks/useContentStatus';
-import { useIsAppActive } from '../../../hooks/useIsAppActive';
+import { useLocalDate } from '../../../hooks/useLocalDate';
 import { useSchoolWordActivities } from '../../../hooks/useSchoolWordActivities';
-import { useServices } from '../../../hooks/useServices';
 import { saveDailyPlan, selectDailyPlan } from '../../../state/dailyPlanSlice';
 import { selectActiveProfile } from '../../../state/selectors/profileSelectors';
 import {
@@ -16,24 +14,12 @@ import {
 } from '../../../state/selectors/progressSelectors';
 import { createSeededRandom } from '../../../utils/random';
 
-/** Returns the date on which the screen opened or the app last resumed, so midnight never interrupts a plan. */
-function usePlanDate() {
-  const { getTime } = useServices();
-  const isAppActive = useIsAppActive();
-  const [date, setDate] = useState(() => getLocalDate(getTime()));
-  useEffect(() => {
-    if (isAppActive) {
-      setDate(getLocalDate(getTime()));
-    }
-  }, [isAppActive, getTime]);
-  return date;
-}
-
 /** Returns the active child's plan, and stores it whenever it is new or has changed. */
 export function useDailyPlan() {
   const dispatch = useDispatch();
   const isFocused = useIsFocused();
-  const date = usePlanDate();
+  // Never refreshed on focus, so that midnight does not interrupt a plan.
+  const { date } = useLocalDate();
   const { id: profileId, classLevel } = useSelector(selectActiveProfile);
   const storedPlan = useSelector(selectDailyPlan);
   const results = useSelector(selectResults);

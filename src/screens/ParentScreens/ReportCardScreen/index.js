@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { EmptyCard } from '../../../components/parent/EmptyCard';
 import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayout';
+import { AfterFirstFrame } from '../../../components/shared/AfterFirstFrame';
 import { PillButton } from '../../../components/shared/PillButton';
 import { ROUTES } from '../../../config/routeNames';
-import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { selectActiveProfile } from '../../../state/selectors/profileSelectors';
 import {
   selectDailyScores,
@@ -31,7 +31,6 @@ export function ReportCardScreen({ navigation }) {
   const { t } = useTranslation();
   const profile = useSelector(selectActiveProfile);
   const hasPlayed = useSelector(selectHasPlayed);
-  const isFirstFrame = useIsFirstFrame();
 
   return (
     <ParentScreenLayout testID="report-card" title={t('parent.reportCard')}>
@@ -40,15 +39,13 @@ export function ReportCardScreen({ navigation }) {
         <>
           <ScoreChart />
           <ChapterProgress classLevel={profile.classLevel} />
-          {!isFirstFrame && (
-            <>
-              <RevisionCard nickname={profile.nickname} />
-              <ReportActions />
-              <Confusions />
-              <RevisionWorksheets />
-              <LadderProgress />
-            </>
-          )}
+          <AfterFirstFrame>
+            <RevisionCard nickname={profile.nickname} />
+            <ReportActions />
+            <Confusions />
+            <RevisionWorksheets />
+            <LadderProgress />
+          </AfterFirstFrame>
         </>
       ) : (
         <>

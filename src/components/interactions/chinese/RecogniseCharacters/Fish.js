@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { createCenteredFrame } from '../../../../utils/frames';
 import { KaiText } from '../../../shared/KaiText';
+import { deferWhileHidden } from '../../../stage/deferWhileHidden';
 import { useReactionStyle, useRevealStyle } from '../../../stage/motion';
 import { StageButton } from '../../../stage/StageButton';
 import { useStage } from '../../../stage/StageContext';
@@ -57,52 +58,48 @@ function useCatchStyle({ frame, isCaught, progress }) {
 }
 
 /** The `index`th fish, which carries the character of `choice` and shows its reading once caught. */
-export function Fish({
-  choice,
-  index,
-  frame,
-  isCaught,
-  retryCount,
-  progress,
-  onPress,
-}) {
-  const { scale } = useStage();
-  const revealStyle = useRevealStyle();
-  const reactionStyle = useReactionStyle({ isCorrect: isCaught, retryCount });
-  const swimStyle = useSwimStyle(index);
-  const catchStyle = useCatchStyle({ frame, isCaught, progress });
-  const innerFrame = { ...frame, x: 0, y: 0 };
-  const center = { x: frame.width * 0.49, y: frame.height / 2 };
+export const Fish = deferWhileHidden(
+  ({ choice, index, frame, isCaught, retryCount, progress, onPress }) => {
+    const { scale } = useStage();
+    const revealStyle = useRevealStyle();
+    const reactionStyle = useReactionStyle({ isCorrect: isCaught, retryCount });
+    const swimStyle = useSwimStyle(index);
+    const catchStyle = useCatchStyle({ frame, isCaught, progress });
+    const innerFrame = { ...frame, x: 0, y: 0 };
+    const center = { x: frame.width * 0.49, y: frame.height / 2 };
 
-  return (
-    <StageView frame={frame} style={[isCaught && styles.caught, catchStyle]}>
-      <StageButton
-        testID={`choice-${choice.id}`}
-        label={choice.chinese}
-        frame={innerFrame}
-        onPress={onPress}
-      >
-        <StageView frame={innerFrame} style={[revealStyle, reactionStyle]}>
-          <StageView frame={innerFrame} style={swimStyle}>
-            <StageImage
-              id={`fishing_fish_${FISH_COLORS[index]}`}
-              frame={innerFrame}
-            />
-            <StageView frame={createCenteredFrame(center, 72)}>
-              <KaiText size={CHARACTER_SIZE * scale}>{choice.chinese}</KaiText>
+    return (
+      <StageView frame={frame} style={[isCaught && styles.caught, catchStyle]}>
+        <StageButton
+          testID={`choice-${choice.id}`}
+          label={choice.chinese}
+          frame={innerFrame}
+          onPress={onPress}
+        >
+          <StageView frame={innerFrame} style={[revealStyle, reactionStyle]}>
+            <StageView frame={innerFrame} style={swimStyle}>
+              <StageImage
+                id={`fishing_fish_${FISH_COLORS[index]}`}
+                frame={innerFrame}
+              />
+              <StageView frame={createCenteredFrame(center, 72)}>
+                <KaiText size={CHARACTER_SIZE * scale}>
+                  {choice.chinese}
+                </KaiText>
+              </StageView>
             </StageView>
           </StageView>
-        </StageView>
-      </StageButton>
-      {isCaught && (
-        <JyutpingTag
-          jyutping={choice.jyutping}
-          center={{ x: center.x, y: frame.height }}
-        />
-      )}
-    </StageView>
-  );
-}
+        </StageButton>
+        {isCaught && (
+          <JyutpingTag
+            jyutping={choice.jyutping}
+            center={{ x: center.x, y: frame.height }}
+          />
+        )}
+      </StageView>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   caught: { zIndex: 2 },

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { COLORS, PALETTE } from '../../../../config/theme';
 import { ChoiceFace } from '../../../stage/ChoiceFace';
+import { deferWhileHidden } from '../../../stage/deferWhileHidden';
 import { useRevealStyle, useTimedValue } from '../../../stage/motion';
 import { useStage } from '../../../stage/StageContext';
 import { StageView } from '../../../stage/StageView';
@@ -33,43 +34,41 @@ function MorphLayer({ face, frame, index, progress }) {
 }
 
 /** A card that takes no touches. With `isMorphed`, it turns into each of `item.morphFaces`. */
-export function PairCard({
-  item,
-  frame,
-  isSelected = false,
-  isMorphed = false,
-  style,
-  testID,
-}) {
-  const faces = [item, ...(item.morphFaces ?? [])];
-  const lastIndex = faces.length - 1;
-  const progress = useTimedValue(
-    isMorphed ? lastIndex : 0,
-    lastIndex * MORPH_STEP_MS,
-  );
-  const revealStyle = useRevealStyle();
-  return (
-    <StageView
-      testID={testID}
-      frame={frame}
-      style={[styles.card, revealStyle, style]}
-    >
+export const PairCard = deferWhileHidden(
+  ({ item, frame, isSelected = false, isMorphed = false, style, testID }) => {
+    const faces = [item, ...(item.morphFaces ?? [])];
+    const lastIndex = faces.length - 1;
+    const progress = useTimedValue(
+      isMorphed ? lastIndex : 0,
+      lastIndex * MORPH_STEP_MS,
+    );
+    const revealStyle = useRevealStyle();
+    return (
       <StageView
-        frame={{ ...frame, x: 0, y: 0 }}
-        style={[styles.ground, (isSelected || isMorphed) && styles.highlighted]}
-      />
-      {faces.map((face, index) => (
-        <MorphLayer
-          key={index}
-          face={face}
-          frame={frame}
-          index={index}
-          progress={progress}
+        testID={testID}
+        frame={frame}
+        style={[styles.card, revealStyle, style]}
+      >
+        <StageView
+          frame={{ ...frame, x: 0, y: 0 }}
+          style={[
+            styles.ground,
+            (isSelected || isMorphed) && styles.highlighted,
+          ]}
         />
-      ))}
-    </StageView>
-  );
-}
+        {faces.map((face, index) => (
+          <MorphLayer
+            key={index}
+            face={face}
+            frame={frame}
+            index={index}
+            progress={progress}
+          />
+        ))}
+      </StageView>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: { pointerEvents: 'none' },

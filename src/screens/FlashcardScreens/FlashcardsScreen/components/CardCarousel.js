@@ -7,6 +7,7 @@ import Animated, {
   withSpring,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useIsFirstFrame } from '../../../../hooks/useIsFirstFrame';
 import { useLayout } from '../../../../hooks/useLayout';
 
 // Above the distance that TapTarget allows, so that a sliding tap still flips the card.
@@ -41,6 +42,7 @@ function CarouselSlot({ index, position, width, isCurrent, children }) {
 /** Shows the card at `cardIndex` between its neighbours. A swipe calls `onTurn` with 1 or -1. */
 export function CardCarousel({ cards, cardIndex, renderCard, onTurn }) {
   const { width: windowWidth, uiScale } = useLayout();
+  const neighbourCount = useIsFirstFrame() ? 0 : 1;
   const width = Math.min(
     windowWidth - 2 * SIDE_MARGIN,
     MAXIMUM_CARD_SIZE.width * uiScale,
@@ -76,7 +78,7 @@ export function CardCarousel({ cards, cardIndex, renderCard, onTurn }) {
         <View style={[styles.frame, { width, maxHeight }]}>
           {cards.map(
             (card, index) =>
-              Math.abs(index - cardIndex) <= 1 && (
+              Math.abs(index - cardIndex) <= neighbourCount && (
                 <CarouselSlot
                   key={index}
                   index={index}

@@ -14,8 +14,11 @@ import {
   TOUCH_TARGETS,
 } from '../../../../config/theme';
 import { PICKER_TOPICS } from '../../../../content/schoolWords/topics';
+import { useIsFirstFrame } from '../../../../hooks/useIsFirstFrame';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useLocalizedText } from '../../../../hooks/useLocalizedText';
+
+const MINIMUM_TAB_WIDTH = 66;
 
 function TopicTab({ topic, isSelected, onSelect }) {
   const { getText } = useLocalizedText();
@@ -42,6 +45,9 @@ function TopicTab({ topic, isSelected, onSelect }) {
 export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
   const { t } = useTranslation();
   const { width } = useLayout();
+  const topics = useIsFirstFrame()
+    ? PICKER_TOPICS.slice(0, Math.ceil(width / MINIMUM_TAB_WIDTH))
+    : PICKER_TOPICS;
   const columnInset = Math.max(0, width - MAXIMUM_CONTENT_WIDTH) / 2;
   return (
     <>
@@ -69,7 +75,7 @@ export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
           paddingHorizontal: columnInset + SCREEN_MARGIN,
         }}
       >
-        {PICKER_TOPICS.map(option => (
+        {topics.map(option => (
           <TopicTab
             key={option.id}
             topic={option}

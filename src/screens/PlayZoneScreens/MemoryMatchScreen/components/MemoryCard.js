@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { AfterFirstFrame } from '../../../../components/shared/AfterFirstFrame';
 import { AppText } from '../../../../components/shared/AppText';
 import { Badge } from '../../../../components/shared/Badge';
 import { Illustration } from '../../../../components/shared/Illustration';
@@ -96,7 +97,9 @@ export function MemoryCard({
               frontStyle,
             ]}
           >
-            <CardFace card={card} width={width} />
+            <AfterFirstFrame>
+              <CardFace card={card} width={width} />
+            </AfterFirstFrame>
           </Animated.View>
         </Animated.View>
       </TapTarget>

@@ -16,10 +16,12 @@ import {
 import { EFFECTS, NOTES } from '../../../../content/sounds';
 import {
   SPEED_BY_CLASS,
+  VIEW_DISTANCE,
   createFruitRows,
   getRowDistance,
 } from '../../../../domain/harbourRace';
 import { useAudio } from '../../../../hooks/useAudio';
+import { useIsFirstFrame } from '../../../../hooks/useIsFirstFrame';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useServices } from '../../../../hooks/useServices';
 import { selectActiveProfile } from '../../../../state/selectors/profileSelectors';
@@ -41,6 +43,7 @@ export function RaceRound({ option, onFinish }) {
   const { width, height } = useLayout();
   const { classLevel } = useSelector(selectActiveProfile);
   const isRunning = useIsRunning();
+  const isFirstFrame = useIsFirstFrame();
   const road = useMemo(() => getRoadLayout(width, height), [width, height]);
   const { word, enqueueWord } = useWordQueue('chineseAudio');
   const [rows] = useState(() => createFruitRows(RACE_FRUIT, random));
@@ -90,10 +93,13 @@ export function RaceRound({ option, onFinish }) {
           />
         ));
 
+  const drawnRows = isFirstFrame
+    ? rows.filter((_, rowIndex) => getRowDistance(rowIndex) < VIEW_DISTANCE)
+    : rows;
   const scene = (
     <View style={styles.scene}>
       <HarbourRoad road={road} distance={distance} />
-      {rows.flatMap(renderFruit).reverse()}
+      {drawnRows.flatMap(renderFruit).reverse()}
       <Vehicle
         illustration={option.rearIllustration}
         road={road}
