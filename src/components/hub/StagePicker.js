@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -11,6 +12,8 @@ import { useSpeechOnFocus } from '../../hooks/useAudio';
 import { useLayout } from '../../hooks/useLayout';
 import { useLocalizedText } from '../../hooks/useLocalizedText';
 import { useOpenContent } from '../../hooks/useOpenContent';
+import { useServices } from '../../hooks/useServices';
+import { INTERACTION_LOADERS } from '../interactions';
 import { AppText } from '../shared/AppText';
 import { Badge } from '../shared/Badge';
 import { Dialog } from '../shared/Dialog';
@@ -18,6 +21,13 @@ import { IconButton } from '../shared/IconButton';
 import { Illustration } from '../shared/Illustration';
 import { RaisedButton } from '../shared/RaisedButton';
 import { StarRow } from '../shared/StarRow';
+
+/** Builds the questions of `item` and loads their interactions, which opening it would otherwise do. */
+function preloadStage(item) {
+  item
+    .getQuestions()
+    .forEach(({ interaction }) => INTERACTION_LOADERS[interaction]());
+}
 
 function StageButton({ stage, isNext, onPress }) {
   const { t } = useTranslation();
@@ -52,7 +62,12 @@ export function StagePicker({ summary, onClose }) {
   const { getText, getSubtitle } = useLocalizedText();
   const { uiScale, isCompact } = useLayout();
   const openContent = useOpenContent();
+  const { scheduleIdleTask } = useServices();
   useSpeechOnFocus(game.titleAudio);
+
+  useEffect(() => {
+    scheduleIdleTask(() => preloadStage(nextStage.item));
+  }, [scheduleIdleTask, nextStage.item]);
 
   const openStage = stage => {
     onClose();

@@ -26,18 +26,10 @@ export const COLUMN_STYLE = {
 };
 
 /**
- * Props for the scroll view inside a ParentScreenFrame. On iOS they inset it by
- * the keyboard and scroll the caret into view, which resizing it would not do.
- */
-export const KEYBOARD_SCROLL_PROPS = {
-  automaticallyAdjustKeyboardInsets: true,
-  keyboardShouldPersistTaps: 'handled',
-};
-
-/**
  * The background and gradient `header` of a parent screen, around a scroll view
  * whose text follows the system size. `header` and `footer` do not scroll, so
- * their text grows less.
+ * their text grows less. Give the scroll view `automaticallyAdjustKeyboardInsets`:
+ * on iOS that scrolls the caret into view, which resizing it would not do.
  */
 export function ParentScreenFrame({ header, footer, testID, children }) {
   const { insets, width } = useLayout();

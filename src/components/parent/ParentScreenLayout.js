@@ -10,11 +10,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { AppText } from '../shared/AppText';
 import { BackButton } from '../shared/BackButton';
 import { Illustration } from '../shared/Illustration';
-import {
-  COLUMN_STYLE,
-  KEYBOARD_SCROLL_PROPS,
-  ParentScreenFrame,
-} from './ParentScreenFrame';
+import { COLUMN_STYLE, ParentScreenFrame } from './ParentScreenFrame';
 import { useIsTextCramped } from './useIsTextCramped';
 
 function TitleRow({ title, subtitle, illustration, hasBackButton }) {
@@ -80,7 +76,8 @@ export function ParentScreenLayout({
     >
       <ScrollView
         ref={scrollRef}
-        {...KEYBOARD_SCROLL_PROPS}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, spacing]}
       >
         {children}

@@ -4,6 +4,7 @@ import { DiscardChangesDialog } from '../../../components/parent/DiscardChangesD
 import { EmptyCard } from '../../../components/parent/EmptyCard';
 import { Notice } from '../../../components/parent/Notice';
 import { ParentScreenLayout } from '../../../components/parent/ParentScreenLayout';
+import { AfterFirstFrame } from '../../../components/shared/AfterFirstFrame';
 import { PillButton } from '../../../components/shared/PillButton';
 import { ROUTES } from '../../../config/routeNames';
 import { useDiscardConfirmation } from '../../../hooks/useDiscardConfirmation';
@@ -77,7 +78,9 @@ export function SchoolWordListScreen({ navigation }) {
       {hasWords && !draft.hasUnsavedChanges && (
         <SavedNotice nickname={nickname} onPractise={openChildMenu} />
       )}
-      {!draft.isOverLimit && <WordListSummary entries={draft.entries} />}
+      <AfterFirstFrame>
+        {!draft.isOverLimit && <WordListSummary entries={draft.entries} />}
+      </AfterFirstFrame>
       {discard.isAsking && <DiscardChangesDialog discard={discard} />}
     </ParentScreenLayout>
   );

@@ -2,13 +2,11 @@ import { CommonActions } from '@react-navigation/native';
 import xorBy from 'lodash/xorBy';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { FlatList } from 'react-native-gesture-handler';
+import { FlatList, StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { EmptyCard } from '../../../components/parent/EmptyCard';
 import {
   COLUMN_STYLE,
-  KEYBOARD_SCROLL_PROPS,
   ParentScreenFrame,
 } from '../../../components/parent/ParentScreenFrame';
 import { SCREEN_MARGIN } from '../../../config/theme';
@@ -81,7 +79,8 @@ export function VocabularyPickerScreen({ navigation, route }) {
         data={words}
         renderItem={renderWord}
         windowSize={5}
-        {...KEYBOARD_SCROLL_PROPS}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="always"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         ListEmptyComponent={

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLUMN_STYLE } from '../../../../components/parent/ParentScreenFrame';
 import { TextField } from '../../../../components/parent/TextField';
 import { AppText } from '../../../../components/shared/AppText';
@@ -69,7 +68,7 @@ export function PickerHeader({ query, topic, onQueryChange, onTopicSelect }) {
       <ScrollView
         horizontal
         role="tablist"
-        keyboardShouldPersistTaps="handled"
+        keyboardShouldPersistTaps="always"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{
           paddingHorizontal: columnInset + SCREEN_MARGIN,
