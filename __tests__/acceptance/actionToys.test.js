@@ -208,6 +208,9 @@ describe('racing', () => {
     await advanceTime(60_000);
     await setAppState('active');
     await advanceTime(100);
-    expect(screen.getAllByTestId('fruit-12')).toHaveLength(3);
+    expect(screen.getAllByTestId(/^fruit-\d/).at(0)).toHaveProp(
+      'testID',
+      'fruit-2',
+    );
   });
 });

@@ -1,8 +1,7 @@
 import { AVATARS } from '../../src/content/avatars';
+import { getContentItems } from '../../src/content/catalog';
 import { COURSE_GAMES } from '../../src/content/courses';
-import { ENGLISH_STORY_ITEMS } from '../../src/content/stories/english';
 import { switchProfile } from '../../src/state/profilesSlice';
-import { recordCompletion } from '../../src/state/progressSlices';
 import {
   SAMPLE_PROFILE_ID,
   addSampleProfile,
@@ -45,16 +44,11 @@ export const CORE_SAMPLES = {
     addSampleProfile(options),
     grantSamplePremium(options.now),
   ],
-  storiesRead: options => [
+  allPlayed: options => [
     addSampleProfile(options),
     grantSamplePremium(options.now),
-    ...ENGLISH_STORY_ITEMS.filter(({ kind }) => kind === 'story').map(
-      ({ id }) =>
-        recordCompletion({
-          profileId: SAMPLE_PROFILE_ID,
-          contentId: id,
-          endedAt: options.now,
-        }),
+    ...getContentItems().map(({ id }) =>
+      recordSampleSession({ contentId: id, stars: 3, endedAt: options.now }),
     ),
   ],
   progress: options => createFamily(options, 0),

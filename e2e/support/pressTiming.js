@@ -9,15 +9,17 @@ const AMBIENT_WINDOW_MS = 80;
 function findTouchPoints(rootSelector) {
   // The browser build of gesture-handler sets touch-action on every target.
   const targetSelector = '[style*="touch-action"]';
-  const isScroller = element => getComputedStyle(element).overflowY === 'auto';
-  return [...document.querySelectorAll(`${rootSelector} ${targetSelector}`)]
-    .filter(target => !isScroller(target))
-    .flatMap(target => {
-      const { x, y, width, height } = target.getBoundingClientRect();
-      const point = { x: x + width / 2, y: y + height / 3 };
-      const touched = document.elementFromPoint(point.x, point.y);
-      return touched?.closest(targetSelector) === target ? [point] : [];
-    });
+  return (
+    [...document.querySelectorAll(`${rootSelector} ${targetSelector}`)]
+      // What has no label is only scrolled or swiped.
+      .filter(target => target.ariaLabel)
+      .flatMap(target => {
+        const { x, y, width, height } = target.getBoundingClientRect();
+        const point = { x: x + width / 2, y: y + height / 3 };
+        const touched = document.elementFromPoint(point.x, point.y);
+        return touched?.closest(targetSelector) === target ? [point] : [];
+      })
+  );
 }
 
 /**

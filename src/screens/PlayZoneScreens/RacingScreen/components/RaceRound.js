@@ -15,13 +15,13 @@ import {
 } from '../../../../content/playZone/actionToys';
 import { EFFECTS, NOTES } from '../../../../content/sounds';
 import {
+  ROW_SPACING,
   SPEED_BY_CLASS,
   VIEW_DISTANCE,
   createFruitRows,
   getRowDistance,
 } from '../../../../domain/harbourRace';
 import { useAudio } from '../../../../hooks/useAudio';
-import { useIsFirstFrame } from '../../../../hooks/useIsFirstFrame';
 import { useLayout } from '../../../../hooks/useLayout';
 import { useServices } from '../../../../hooks/useServices';
 import { selectActiveProfile } from '../../../../state/selectors/profileSelectors';
@@ -35,6 +35,7 @@ import { Vehicle } from './Vehicle';
 
 const FINISH_DELAY_MS = 900;
 const FRUIT_WIDTH = 0.88;
+const VISIBLE_ROW_COUNT = Math.ceil(VIEW_DISTANCE / ROW_SPACING);
 
 export function RaceRound({ option, onFinish }) {
   const { t } = useTranslation();
@@ -43,7 +44,6 @@ export function RaceRound({ option, onFinish }) {
   const { width, height } = useLayout();
   const { classLevel } = useSelector(selectActiveProfile);
   const isRunning = useIsRunning();
-  const isFirstFrame = useIsFirstFrame();
   const road = useMemo(() => getRoadLayout(width, height), [width, height]);
   const { word, enqueueWord } = useWordQueue('chineseAudio');
   const [rows] = useState(() => createFruitRows(RACE_FRUIT, random));
@@ -93,9 +93,7 @@ export function RaceRound({ option, onFinish }) {
           />
         ));
 
-  const drawnRows = isFirstFrame
-    ? rows.filter((_, rowIndex) => getRowDistance(rowIndex) < VIEW_DISTANCE)
-    : rows;
+  const drawnRows = rows.slice(0, passedRowCount + VISIBLE_ROW_COUNT);
   const scene = (
     <View style={styles.scene}>
       <HarbourRoad road={road} distance={distance} />
