@@ -9,17 +9,17 @@ const AMBIENT_WINDOW_MS = 80;
 function findTouchPoints(rootSelector) {
   // The browser build of gesture-handler sets touch-action on every target.
   const targetSelector = '[style*="touch-action"]';
-  return (
-    [...document.querySelectorAll(`${rootSelector} ${targetSelector}`)]
-      // What has no label is only scrolled or swiped.
-      .filter(target => target.ariaLabel)
-      .flatMap(target => {
-        const { x, y, width, height } = target.getBoundingClientRect();
-        const point = { x: x + width / 2, y: y + height / 3 };
-        const touched = document.elementFromPoint(point.x, point.y);
-        return touched?.closest(targetSelector) === target ? [point] : [];
-      })
-  );
+  const isScrolledOrSwiped = target =>
+    getComputedStyle(target).overflowY === 'auto' ||
+    target.querySelector('[data-testid="story-page"]');
+  return [...document.querySelectorAll(`${rootSelector} ${targetSelector}`)]
+    .filter(target => !isScrolledOrSwiped(target))
+    .flatMap(target => {
+      const { x, y, width, height } = target.getBoundingClientRect();
+      const point = { x: x + width / 2, y: y + height / 3 };
+      const touched = document.elementFromPoint(point.x, point.y);
+      return touched?.closest(targetSelector) === target ? [point] : [];
+    });
 }
 
 /**
