@@ -8,8 +8,6 @@ export const COLORS = {
   danger: '#B3261E',
   primarySurface: '#EFEEFC',
   lawn: '#B4E6B0',
-  path: '#FFE9C4',
-  pathEdge: '#EBC88F',
 };
 
 /** The illustration tones, for example `PALETTE.blue500`. */
